@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser, type ParsedMail } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface InboxMessage {
+  to: string;
+  subject: string;
+  /** The sign-in code in the subject. */
+  code: string | null;
+  text: string;
+  html: string;
+  receivedAt: Date;
+}
+
+export interface Inbox {
+  /** The value for SMTP_URL. */
+  url: string;
+  /** Newest first. */
+  getMessages: () => InboxMessage[];
+  stop: () => Promise<void>;
+}
+
+function createMessage(to: string, { subject = '', text = '', html }: ParsedMail): InboxMessage {
+  const code = /\d+/.exec(subject)?.[0] ?? null;
+  return { to, subject, code, text, html: html || '', receivedAt: new Date() };
+}
+
+/** Starts an SMTP server on an ephemeral loopback port that keeps its messages in memory. */
+export async function startInbox(onMessage?: (message: InboxMessage) => void): Promise<Inbox> {
+  const messages: InboxMessage[] = [];
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, callback) {
+      const recipients = envelope.rcptTo.map(({ address }) => address).join(', ');
+      simpleParser(stream).then((mail) => {
+        const message = createMessage(recipients, mail);
+        messages.push(message);
+        onMessage?.(message);
+        callback();
+      }, callback);
+    },
+  });
+  const socketServer = smtpServer.listen(0, '127.0.0.1');
+  await once(socketServer, 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${(socketServer.address() as AddressInfo).port}`,
+    getMessages: () => messages.toReversed(),
+    stop: () => new Promise((resolve) => smtpServer.close(() => resolve())),
+  };
+}

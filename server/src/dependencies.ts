@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+import type { Mailer } from './clients/mailer.js';
+import type { Config } from './config.js';
+import type { Database } from './db/database.js';
+import type { RateLimiter } from './http/rate-limiter.js';
+import type { PhotoStorage } from './modules/photos/photo-storage.js';
+
+/** What `startServer` builds once and passes to every route handler and job. */
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  db: Database;
+  rateLimiter: RateLimiter;
+  mailer: Mailer;
+  photoStorage: PhotoStorage;
+}

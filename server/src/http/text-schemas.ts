@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+interface LengthLimits {
+  minLength?: number;
+  maxLength: number;
+}
+
+const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Cc}/gu;
+
+/** PostgreSQL rejects NUL and unpaired surrogates, both of which occur in pasted text. */
+function normalizeText(text: string): string {
+  return text
+    .toWellFormed()
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .normalize('NFC')
+    .trim();
+}
+
+function limitLength(schema: z.ZodString, { minLength = 0, maxLength }: LengthLimits): z.ZodString {
+  return schema
+    .refine((text) => [...text].length >= minLength, `Must have at least ${minLength} characters`)
+    .refine((text) => [...text].length <= maxLength, `Must have at most ${maxLength} characters`)
+    .meta({ minLength, maxLength });
+}
+
+/** Multi-line text. Its length counts code points after normalization. */
+export function createTextSchema(limits: LengthLimits): z.ZodString {
+  return limitLength(z.string().overwrite(normalizeText), limits);
+}
+
+/** Like `createTextSchema`, and replaces each run of whitespace with one space. */
+export function createSingleLineSchema(limits: LengthLimits): z.ZodString {
+  const schema = z.string().overwrite((text) => normalizeText(text).replace(/\s+/g, ' '));
+  return limitLength(schema, limits);
+}

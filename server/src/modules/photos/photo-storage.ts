@@ -1,0 +1,37 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
+
+export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
+export type PhotoFiles = Record<PhotoVariant, Buffer>;
+
+export interface PhotoStorage {
+  writePhoto(photoId: string, files: PhotoFiles): Promise<void>;
+  readPhoto(photoId: string, variant: PhotoVariant): Promise<Buffer>;
+  deletePhoto(photoId: string): Promise<void>;
+}
+
+export function createPhotoStorage(photoDirectory: string): PhotoStorage {
+  // The id's first two characters spread the files over 256 directories.
+  const getDirectory = (photoId: string): string => path.join(photoDirectory, photoId.slice(0, 2));
+  const getFilePath = (photoId: string, variant: PhotoVariant): string =>
+    path.join(getDirectory(photoId), `${photoId}-${variant}.jpg`);
+
+  return {
+    async writePhoto(photoId, files) {
+      await mkdir(getDirectory(photoId), { recursive: true });
+      await Promise.all(
+        PHOTO_VARIANTS.map((variant) => writeFile(getFilePath(photoId, variant), files[variant])),
+      );
+    },
+    readPhoto(photoId, variant) {
+      return readFile(getFilePath(photoId, variant));
+    },
+    async deletePhoto(photoId) {
+      await Promise.all(
+        PHOTO_VARIANTS.map((variant) => rm(getFilePath(photoId, variant), { force: true })),
+      );
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { createApp } from './app.js';
+import { createMailer } from './clients/mailer.js';
+import type { Config } from './config.js';
+import { connectDatabase } from './db/database.js';
+import { migrateDatabase } from './db/migrate.js';
+import type { Dependencies } from './dependencies.js';
+import { createRateLimiter, type RateLimits } from './http/rate-limiter.js';
+import { createPhotoStorage } from './modules/photos/photo-storage.js';
+
+export interface ServerOptions {
+  config: Config;
+  logger: Logger;
+  rateLimits?: RateLimits;
+  /** Runs after the security headers are set and before the routes. */
+  middleware?: RequestHandler[];
+  /** A server that already listens, used in place of a new one on `config.PORT`. */
+  httpServer?: Server;
+}
+
+export interface RunningServer {
+  dependencies: Dependencies;
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, then starts the API and the job workers. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { config, logger, httpServer = createServer() } = options;
+  await migrateDatabase(config.DATABASE_URL);
+  const db = connectDatabase(config.DATABASE_URL, logger);
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    db,
+    rateLimiter: createRateLimiter(db, options.rateLimits),
+    mailer: createMailer(config),
+    photoStorage: createPhotoStorage(config.PHOTO_DIRECTORY),
+  };
+
+  httpServer.on('request', createApp(dependencies, options.middleware));
+  if (!httpServer.listening) await once(httpServer.listen(config.PORT), 'listening');
+
+  return {
+    dependencies,
+    async stop() {
+      await once(httpServer.close(), 'close');
+      await db.$client.end();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import supertest from 'supertest';
+import { RAISED_RATE_LIMITS } from '../../dev/raised-rate-limits.js';
+import { parseConfig } from '../../src/config.js';
+import { createLogger } from '../../src/logger.js';
+import { startServer, type ServerOptions } from '../../src/server.js';
+import { createTestEnvironment, type TestEnvironment } from './test-environment.js';
+
+interface TestServerOptions extends Partial<Pick<ServerOptions, 'rateLimits' | 'middleware'>> {
+  /** Configuration variables that replace those of the environment. */
+  variables?: NodeJS.ProcessEnv;
+  /** An environment that the caller disposes of. By default the server has its own. */
+  environment?: TestEnvironment;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Starts the production server in this process, on an ephemeral loopback port. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const environment = options.environment ?? (await createTestEnvironment());
+  const httpServer = createServer().listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const logLines: string[] = [];
+
+  const { dependencies, stop } = await startServer({
+    config: parseConfig({
+      OPEN311_URL: `${url}/none`,
+      VISION_URL: `${url}/none`,
+      ...environment.variables,
+      PUBLIC_URL: url,
+      ...options.variables,
+    }),
+    logger: createLogger({ write: (line) => logLines.push(line) }),
+    rateLimits: options.rateLimits ?? RAISED_RATE_LIMITS,
+    middleware: options.middleware,
+    httpServer,
+  });
+
+  return {
+    url,
+    /** Sends requests with no bearer token. */
+    api: supertest.agent(url),
+    db: dependencies.db,
+    dependencies,
+    environment,
+    logLines,
+    async stop() {
+      await stop();
+      if (!options.environment) await environment.dispose();
+    },
+  };
+}
