@@ -1,8 +1,10 @@
 import type { Logger } from 'pino';
 import type { Mailer } from './clients/mailer.js';
+import type { VisionClient } from './clients/vision-client.js';
 import type { Config } from './config.js';
 import type { Database } from './db/database.js';
 import type { RateLimiter } from './http/rate-limiter.js';
+import type { Geocoder } from './modules/geocoding/geocoder.js';
 import type { PhotoStorage } from './modules/photos/photo-storage.js';
 
 /** What `startServer` builds once and passes to every route handler and job. */
@@ -13,4 +15,6 @@ export interface Dependencies {
   rateLimiter: RateLimiter;
   mailer: Mailer;
   photoStorage: PhotoStorage;
+  geocoder: Geocoder;
+  visionClient: VisionClient;
 }

@@ -2,12 +2,14 @@ import { once } from 'node:events';
 import { runCommand } from './commands/run-command.js';
 import { parseConfig } from './config.js';
 import { createLogger } from './logger.js';
+import { readStreetIndex } from './modules/geocoding/street-index.js';
 import { startServer } from './server.js';
 
 await runCommand(async () => {
   const config = parseConfig(process.env);
   const logger = createLogger();
-  const server = await startServer({ config, logger });
+  const streetIndex = await readStreetIndex(config.CITY_DATA_DIRECTORY);
+  const server = await startServer({ config, logger, streetIndex });
   logger.info({ port: config.PORT }, 'Server started');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

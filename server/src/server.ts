@@ -4,16 +4,20 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { createApp } from './app.js';
 import { createMailer } from './clients/mailer.js';
+import { createVisionClient } from './clients/vision-client.js';
 import type { Config } from './config.js';
 import { connectDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import type { Dependencies } from './dependencies.js';
 import { createRateLimiter, type RateLimits } from './http/rate-limiter.js';
+import { createGeocoder } from './modules/geocoding/geocoder.js';
+import type { StreetIndex } from './modules/geocoding/street-index.js';
 import { createPhotoStorage } from './modules/photos/photo-storage.js';
 
 export interface ServerOptions {
   config: Config;
   logger: Logger;
+  streetIndex: StreetIndex;
   rateLimits?: RateLimits;
   /** Runs after the security headers are set and before the routes. */
   middleware?: RequestHandler[];
@@ -38,6 +42,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     rateLimiter: createRateLimiter(db, options.rateLimits),
     mailer: createMailer(config),
     photoStorage: createPhotoStorage(config.PHOTO_DIRECTORY),
+    geocoder: createGeocoder(options.streetIndex),
+    visionClient: createVisionClient(config),
   };
 
   httpServer.on('request', createApp(dependencies, options.middleware));

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabase, dropDatabase } from '../../dev/database/databases.js';
+import { startFakeVision } from '../../dev/fake-vision.js';
 import { startInbox } from '../../dev/inbox.js';
 
 export type TestEnvironment = Awaited<ReturnType<typeof createTestEnvironment>>;
@@ -13,9 +14,11 @@ export async function createTestEnvironment() {
   const databaseUrl = await createDatabase(databaseName);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'fogline-photos-'));
   const inbox = await startInbox();
+  const fakeVision = await startFakeVision();
 
   return {
     inbox,
+    fakeVision,
     /** Every required variable except PUBLIC_URL. */
     variables: {
       DATABASE_URL: databaseUrl,
@@ -24,11 +27,13 @@ export async function createTestEnvironment() {
       MAIL_FROM: 'Fogline <sign-in@example.org>',
       PHOTO_DIRECTORY: photoDirectory,
       OPEN311_RATE_LIMIT_PER_MINUTE: '100000',
+      VISION_URL: fakeVision.url,
       VISION_API_KEY: 'test-key',
       VISION_MODEL: 'test-model',
     },
     async dispose() {
       await inbox.stop();
+      await fakeVision.close();
       await dropDatabase(databaseName);
       await rm(photoDirectory, { recursive: true });
     },

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import supertest from 'supertest';
 import { RAISED_RATE_LIMITS } from '../../dev/raised-rate-limits.js';
+import { createStreetGrid } from '../../dev/street-grid.js';
 import { parseConfig } from '../../src/config.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer, type ServerOptions } from '../../src/server.js';
@@ -28,12 +29,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const { dependencies, stop } = await startServer({
     config: parseConfig({
       OPEN311_URL: `${url}/none`,
-      VISION_URL: `${url}/none`,
       ...environment.variables,
       PUBLIC_URL: url,
       ...options.variables,
     }),
     logger: createLogger({ write: (line) => logLines.push(line) }),
+    streetIndex: createStreetGrid(),
     rateLimits: options.rateLimits ?? RAISED_RATE_LIMITS,
     middleware: options.middleware,
     httpServer,

@@ -1,0 +1,103 @@
+import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
+import type { AddressRange, StreetSegment } from '../street-index.js';
+import { cityPositionSchema } from './city-position.js';
+import { DOWNLOAD_ROW_LIMIT } from './datasets.js';
+import { formatStreetName } from './street-name.js';
+
+const API_DEFAULT_ROW_LIMIT = 1000;
+
+// Paper streets exist only on maps, and freeways and ramps pass over the streets that people mean.
+const EXCLUDED_LAYER_PATTERN = /^(PAPER|PSEUDO|PRIVATE_PARKING|FREEWAYS)/i;
+const EXCLUDED_NAME_PATTERN = /^UNNAMED\b|\bRAMP$|^$/i;
+
+// The API writes 1200 as "1200.0" and the website's export as "1,200". Blank and 0 mean none.
+const houseNumberSchema = z
+  .string()
+  .regex(/^((\d+|\d{1,3},\d{3})(\.00?)?)?$/, 'expected a whole number')
+  .transform((text) => Number(text.replace(',', '')));
+
+const lineStringSchema = z
+  .string()
+  .regex(/^LINESTRING\s*\([^()]+\)$/i, 'expected a WKT LINESTRING')
+  .transform((text) => text.split(',').map((pair) => pair.match(/-?[\d.]+/g)?.map(Number)))
+  .pipe(z.array(z.unknown().pipe(cityPositionSchema)).min(2));
+
+const streetStatusSchema = z.object({
+  streetname: z.string(),
+  layer: z.string(),
+  active: z.stringbool({ error: 'expected true or false' }),
+});
+
+const streetGeometrySchema = z.object({
+  line: lineStringSchema,
+  lf_fadd: houseNumberSchema,
+  lf_toadd: houseNumberSchema,
+  rt_fadd: houseNumberSchema,
+  rt_toadd: houseNumberSchema,
+});
+
+interface CsvRow {
+  record: Record<string, string>;
+  info: { lines: number };
+}
+
+/** Parses the CSV of DataSF's "Streets - Active and Retired" and keeps the streets that exist. */
+export function parseStreets(csvText: string): StreetSegment[] {
+  const rows = parse<CsvRow>(csvText, {
+    columns: parseHeader,
+    cast: (value) => value.trim(),
+    info: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+  });
+  if (rows.length === API_DEFAULT_ROW_LIMIT || rows.length === DOWNLOAD_ROW_LIMIT) {
+    throw new Error(`The CSV has exactly ${rows.length} rows, so the API's $limit truncated it`);
+  }
+  const segments = rows.map(toSegment).filter((segment) => segment !== null);
+  if (segments.length === 0) throw new Error('The CSV has no active street');
+  return segments;
+}
+
+function parseHeader(header: string[]): string[] {
+  const columns = header.map((name) => name.toLowerCase());
+  const requiredColumns = Object.keys({
+    ...streetStatusSchema.shape,
+    ...streetGeometrySchema.shape,
+  });
+  const missingColumns = requiredColumns.filter((name) => !columns.includes(name));
+  if (missingColumns.length > 0) {
+    throw new Error(
+      `The first line lacks the columns ${missingColumns.join(', ')}; expected the header of a comma-separated UTF-8 file`,
+    );
+  }
+  return columns;
+}
+
+function toSegment(row: CsvRow): StreetSegment | null {
+  const { streetname, layer, active } = parseRow(streetStatusSchema, row);
+  if (!active || EXCLUDED_LAYER_PATTERN.test(layer) || EXCLUDED_NAME_PATTERN.test(streetname)) {
+    return null;
+  }
+  const geometry = parseRow(streetGeometrySchema, row);
+  return {
+    name: formatStreetName(streetname),
+    points: geometry.line,
+    leftRange: toAddressRange(geometry.lf_fadd, geometry.lf_toadd),
+    rightRange: toAddressRange(geometry.rt_fadd, geometry.rt_toadd),
+  };
+}
+
+function parseRow<Output>(schema: z.ZodType<Output>, { record, info }: CsvRow): Output {
+  const result = schema.safeParse(record);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const column = String(issue?.path[0]);
+  const value = record[column]?.slice(0, 60);
+  throw new Error(`Line ${info.lines}, column ${column}, value "${value}": ${issue?.message}`);
+}
+
+function toAddressRange(first: number, last: number): AddressRange | null {
+  if (first === 0 && last === 0) return null;
+  return [first || last, last || first];
+}

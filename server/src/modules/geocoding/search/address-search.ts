@@ -1,0 +1,45 @@
+import { closest, distance } from 'fastest-levenshtein';
+import type { Centerline } from '../centerline.js';
+import type { AddressMatch } from '../geocoding-schemas.js';
+import { type Candidate, findCandidates } from './candidates.js';
+import { groupStreets } from './streets.js';
+import { tokenizeQuery } from './tokenize.js';
+
+const MAX_RESULT_COUNT = 8;
+const MAX_COST_ABOVE_BEST = 5;
+// The two longest street names and a connector need 11 tokens. The limit bounds the work per query.
+const MAX_TOKEN_COUNT = 12;
+const MIN_CORRECTED_WORD_LENGTH = 5;
+const MAX_EDIT_DISTANCE = 2;
+
+export function createAddressSearch(centerlines: Centerline[]): (query: string) => AddressMatch[] {
+  const streets = groupStreets(centerlines);
+  const vocabulary = [
+    ...new Set(streets.flatMap(({ words }) => words.flatMap(({ spellings }) => spellings))),
+  ];
+
+  function correctSpelling(token: string): string {
+    if (token.length < MIN_CORRECTED_WORD_LENGTH || /\d/.test(token)) return token;
+    const word = closest(token, vocabulary);
+    return distance(token, word) <= MAX_EDIT_DISTANCE ? word : token;
+  }
+
+  return (query) => {
+    const tokens = tokenizeQuery(query).slice(0, MAX_TOKEN_COUNT);
+    const candidates = findCandidates(streets, tokens);
+    return selectBestMatches(
+      candidates.length > 0 ? candidates : findCandidates(streets, tokens.map(correctSpelling)),
+    );
+  };
+}
+
+function selectBestMatches(candidates: Candidate[]): AddressMatch[] {
+  const ranked = candidates.toSorted((a, b) => a.cost - b.cost || b.segmentCount - a.segmentCount);
+  const maxCost = (ranked[0]?.cost ?? 0) + MAX_COST_ABOVE_BEST;
+  const matchesByAddress = new Map<string, AddressMatch>();
+  for (const { address, lat, lng, cost } of ranked) {
+    if (cost > maxCost || matchesByAddress.size === MAX_RESULT_COUNT) break;
+    matchesByAddress.set(address, { address, lat, lng });
+  }
+  return [...matchesByAddress.values()];
+}
