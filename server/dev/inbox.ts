@@ -26,13 +26,19 @@ function createMessage(to: string, { subject = '', text = '', html }: ParsedMail
   return { to, subject, code, text, html: html || '', receivedAt: new Date() };
 }
 
-/** Starts an SMTP server on an ephemeral loopback port that keeps its messages in memory. */
+/**
+ * Starts an SMTP server on an ephemeral loopback port that keeps its messages in memory. It rejects
+ * recipients in the `.invalid` top-level domain.
+ */
 export async function startInbox(onMessage?: (message: InboxMessage) => void): Promise<Inbox> {
   const messages: InboxMessage[] = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(address.endsWith('.invalid') ? new Error(`No mailbox for ${address}`) : undefined);
+    },
     onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) => address).join(', ');
       simpleParser(stream).then((mail) => {

@@ -8,6 +8,8 @@ export interface EmailContent {
   subject: string;
   text: string;
   html: string;
+  /** Image files that `html` refers to by content id. */
+  attachments: { cid: string; path: string }[];
 }
 
 export interface Mailer {

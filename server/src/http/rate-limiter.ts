@@ -24,6 +24,7 @@ export type RateLimits = Partial<Record<RateLimitName, number>>;
 export interface RateLimiter {
   /** Counts one request for `key`, and throws a 429 HttpError past the limit. */
   consume(name: RateLimitName, key: string): Promise<void>;
+  deleteCounters(key: string): Promise<void>;
 }
 
 export function createRateLimiter(db: Database, limits: RateLimits = {}): RateLimiter {
@@ -53,6 +54,9 @@ export function createRateLimiter(db: Database, limits: RateLimits = {}): RateLi
           headers: { 'Retry-After': String(seconds) },
         });
       }
+    },
+    async deleteCounters(key) {
+      for (const limiter of Object.values(limiters)) await limiter.delete(key);
     },
   };
 }

@@ -7,7 +7,10 @@ import { HttpError } from './http-error.js';
 import { getBearerToken, getClientKey } from './request-identity.js';
 import type { Route } from './route.js';
 
-function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 

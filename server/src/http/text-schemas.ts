@@ -35,3 +35,14 @@ export function createSingleLineSchema(limits: LengthLimits): z.ZodString {
   const schema = z.string().overwrite((text) => normalizeText(text).replace(/\s+/g, ' '));
   return limitLength(schema, limits);
 }
+
+/**
+ * For addresses, numbers and codes: converts full-width characters, as CJK keyboards type them,
+ * and removes the invisible formatting characters that copying from a contact card adds.
+ */
+export function normalizeIdentifier(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
