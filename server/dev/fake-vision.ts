@@ -20,7 +20,7 @@ export const MODEL_FAULTS = [
   'people',
 ] as const;
 
-export type ModelFaultName = (typeof MODEL_FAULTS)[number];
+export type ModelFault = (typeof MODEL_FAULTS)[number];
 
 interface Behavior {
   delayMs?: number;
@@ -28,7 +28,7 @@ interface Behavior {
   answerOverrides?: Partial<ModelAnswer>;
 }
 
-const BEHAVIORS: Record<ModelFaultName, Behavior> = {
+const BEHAVIORS: Record<ModelFault, Behavior> = {
   delay_30s: { delayMs: 30_000 },
   delay_3s: { delayMs: 3000 },
   http_500: { errorStatus: 500 },
@@ -62,9 +62,9 @@ const chatRequestSchema = z.object({
 export interface FakeVision {
   /** The value for VISION_URL. Any key and model name are accepted. */
   url: string;
-  getFault: () => ModelFaultName | null;
+  getFault: () => ModelFault | null;
   /** Applies `fault` to every later call. */
-  setFault: (fault: ModelFaultName | null) => void;
+  setFault: (fault: ModelFault | null) => void;
   /** Counts the calls that are neither answered nor aborted. */
   getPendingCallCount: () => number;
   close: () => Promise<void>;
@@ -73,7 +73,7 @@ export interface FakeVision {
 /** Starts an OpenAI-compatible server that answers with the text of the most similar sample scene. */
 export async function startFakeVision(): Promise<FakeVision> {
   const findSimilarScene = await createSceneMatcher();
-  let fault: ModelFaultName | null = null;
+  let fault: ModelFault | null = null;
   let pendingCallCount = 0;
 
   const server = express()
@@ -120,7 +120,7 @@ export function createChatCompletion(content: string | null, finishReason = 'sto
   return { choices: [{ message: { role: 'assistant', content }, finish_reason: finishReason }] };
 }
 
-function getBehavior(fault: ModelFaultName | null): Behavior {
+function getBehavior(fault: ModelFault | null): Behavior {
   return fault ? BEHAVIORS[fault] : {};
 }
 

@@ -21,7 +21,7 @@ const lineStringSchema = z
   .string()
   .regex(/^LINESTRING\s*\([^()]+\)$/i, 'expected a WKT LINESTRING')
   .transform((text) => text.split(',').map((pair) => pair.match(/-?[\d.]+/g)?.map(Number)))
-  .pipe(z.array(z.unknown().pipe(cityPositionSchema)).min(2));
+  .pipe(z.array(cityPositionSchema).min(2));
 
 const streetStatusSchema = z.object({
   streetname: z.string(),

@@ -2,8 +2,8 @@ import { type Centerline, getPlanarPoint } from '../centerline.js';
 import { type PlanarPoint, toCoordinates } from '../coordinates.js';
 import type { AddressMatch } from '../geocoding-schemas.js';
 import { locateHouseNumber } from '../house-numbers.js';
-import { getMatchCost, joinTokens } from './name-match.js';
-import { matchStreets, type Street } from './streets.js';
+import { getMatchCost, joinTokens, PARTIAL_WORD_COST } from './name-match.js';
+import type { Street, StreetMatch, StreetMatcher } from './streets.js';
 import { CONNECTOR } from './tokenize.js';
 
 // Some real addresses lie just outside the published ranges, which are then the best estimate.
@@ -13,7 +13,7 @@ const MAX_NUMBER_DIFFERENCE = 50;
 const APPROXIMATE_NUMBER_COST = 2;
 const OMITTED_CONNECTOR_COST = 3; // "16th mission"
 const TRAILING_NUMBER_COST = 6; // "valencia 780"
-const UNKNOWN_NUMBER_COST = 20; // "9999 valencia" offers the street without a number.
+const UNKNOWN_NUMBER_COST = 8; // "9999 valencia" offers the street without a number.
 
 /** One interpretation of a query. A lower cost is a better match. */
 export interface Candidate extends AddressMatch {
@@ -23,24 +23,26 @@ export interface Candidate extends AddressMatch {
 }
 
 /** Reads `tokens` in every possible way: as an address, an intersection and a street. */
-export function findCandidates(streets: Street[], tokens: string[]): Candidate[] {
-  if (tokens.length === 0) return [];
+export function findCandidates(matchStreets: StreetMatcher, tokens: string[]): Candidate[] {
+  // Before a trailing number the name is complete, so "pier 39" does not mean 39 Pierce St.
+  const completeMatches = matchStreets(tokens.slice(0, -1)).filter(
+    ({ cost }) => cost < PARTIAL_WORD_COST,
+  );
   return [
-    ...findAddresses(streets, tokens[0], tokens.slice(1), 0),
-    ...findAddresses(streets, tokens.at(-1), tokens.slice(0, -1), TRAILING_NUMBER_COST),
-    ...tokens.flatMap((_token, splitIndex) => findIntersections(streets, tokens, splitIndex)),
-    ...matchStreets(streets, tokens).map(({ street, cost }) => toStreetCandidate(street, cost)),
+    ...findAddresses(matchStreets(tokens.slice(1)), tokens[0], 0),
+    ...findAddresses(completeMatches, tokens.at(-1), TRAILING_NUMBER_COST),
+    ...tokens.flatMap((_token, splitIndex) => findIntersections(matchStreets, tokens, splitIndex)),
+    ...matchStreets(tokens).map(({ street, cost }) => toStreetCandidate(street, cost)),
   ];
 }
 
 function findAddresses(
-  streets: Street[],
+  matches: StreetMatch[],
   numberToken: string | undefined,
-  nameTokens: string[],
   baseCost: number,
 ): Candidate[] {
-  if (!numberToken?.match(/^\d+$/) || nameTokens.length === 0) return [];
-  return matchStreets(streets, nameTokens).map(({ street, cost }) => {
+  if (!numberToken?.match(/^\d+$/)) return [];
+  return matches.map(({ street, cost }) => {
     const location = locateHouseNumber(street.centerlines, Number(numberToken));
     if (!location || location.numberDifference > MAX_NUMBER_DIFFERENCE) {
       return toStreetCandidate(street, baseCost + cost + UNKNOWN_NUMBER_COST);
@@ -54,12 +56,15 @@ function findAddresses(
   });
 }
 
-function findIntersections(streets: Street[], tokens: string[], splitIndex: number): Candidate[] {
-  if (splitIndex === 0) return [];
+function findIntersections(
+  matchStreets: StreetMatcher,
+  tokens: string[],
+  splitIndex: number,
+): Candidate[] {
   const hasConnector = tokens[splitIndex] === CONNECTOR;
   const baseCost = hasConnector ? 0 : OMITTED_CONNECTOR_COST;
   const crossStreetText = joinTokens(tokens.slice(hasConnector ? splitIndex + 1 : splitIndex));
-  return matchStreets(streets, tokens.slice(0, splitIndex))
+  return matchStreets(tokens.slice(0, splitIndex))
     .flatMap(({ street, cost }) =>
       [...street.intersections].map(([crossStreet, coordinates]) => ({
         address: `${street.name} & ${crossStreet.name}`,

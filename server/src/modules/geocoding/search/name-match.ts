@@ -3,7 +3,7 @@ import { tokenizeName } from './tokenize.js';
 
 // The cost of each difference between a query and a street name. An exact match costs 0.
 const OMITTED_TYPE_COST = 1; // "valencia" for Valencia St
-const PARTIAL_WORD_COST = 3; // "valen" for Valencia St
+export const PARTIAL_WORD_COST = 3; // "valen" for Valencia St
 const OMITTED_WORD_COST = 4; // "van ness ave" for South Van Ness Ave
 const WRONG_TYPE_COST = 4; // "valencia ave" for Valencia St
 
@@ -13,7 +13,10 @@ export interface NameWord {
 }
 
 export function parseName(name: string): NameWord[] {
-  return tokenizeName(name).map((word, index) => ({
+  const tokens = tokenizeName(name);
+  // People add "St" to a name that has no type, such as Broadway.
+  if (tokens.length === 1) tokens.push('st');
+  return tokens.map((word, index) => ({
     spellings: getSpellings(word),
     isType: index > 0 && isStreetType(word),
   }));
@@ -25,29 +28,24 @@ export function joinTokens(tokens: string[]): string {
 }
 
 /** Returns the lowest cost of reading `text` (from `joinTokens`) as the name, or Infinity. */
-export function getMatchCost(text: string, words: NameWord[]): number {
-  function getRemainingCost(remainder: string, wordIndex: number): number {
-    const hasMatchedWord = remainder.length < text.length;
-    const word = words[wordIndex];
-    if (!word) {
-      if (remainder === '') return 0;
-      return hasMatchedWord && isStreetType(remainder) ? WRONG_TYPE_COST : Infinity;
-    }
-
-    const omissionCost = word.isType ? OMITTED_TYPE_COST : OMITTED_WORD_COST;
-    let cost = omissionCost + getRemainingCost(remainder, wordIndex + 1);
-    // A type alone names no street.
-    if (remainder === '' || (word.isType && !hasMatchedWord)) return cost;
-
-    for (const spelling of word.spellings) {
-      if (remainder.startsWith(spelling)) {
-        cost = Math.min(cost, getRemainingCost(remainder.slice(spelling.length), wordIndex + 1));
-      } else if (spelling.startsWith(remainder)) {
-        cost = Math.min(cost, PARTIAL_WORD_COST + getRemainingCost('', wordIndex + 1));
-      }
-    }
-    return cost;
+export function getMatchCost(text: string, words: NameWord[], hasMatchedWord = false): number {
+  const [word, ...laterWords] = words;
+  if (!word) {
+    if (text === '') return 0;
+    return hasMatchedWord && isStreetType(text) ? WRONG_TYPE_COST : Infinity;
   }
 
-  return getRemainingCost(text, 0);
+  const omissionCost = word.isType ? OMITTED_TYPE_COST : OMITTED_WORD_COST;
+  let cost = omissionCost + getMatchCost(text, laterWords, hasMatchedWord);
+  // A type alone names no street.
+  if (text === '' || (word.isType && !hasMatchedWord)) return cost;
+
+  for (const spelling of word.spellings) {
+    if (text.startsWith(spelling)) {
+      cost = Math.min(cost, getMatchCost(text.slice(spelling.length), laterWords, true));
+    } else if (spelling.startsWith(text)) {
+      cost = Math.min(cost, PARTIAL_WORD_COST + getMatchCost('', laterWords, true));
+    }
+  }
+  return cost;
 }

@@ -10,10 +10,13 @@ export interface Street {
   intersections: Map<Street, Coordinates>;
 }
 
-interface StreetMatch {
+export interface StreetMatch {
   street: Street;
   cost: number;
 }
+
+/** Lists the streets whose name `tokens` can mean. */
+export type StreetMatcher = (tokens: string[]) => StreetMatch[];
 
 export function groupStreets(centerlines: Centerline[]): Street[] {
   const streetsByName = new Map<string, Street>();
@@ -27,12 +30,21 @@ export function groupStreets(centerlines: Centerline[]): Street[] {
   return streets;
 }
 
-/** Lists the streets whose name `tokens` can mean. With no tokens, every street matches. */
-export function matchStreets(streets: Street[], tokens: string[]): StreetMatch[] {
-  const text = joinTokens(tokens);
-  return streets
-    .map((street) => ({ street, cost: getMatchCost(text, street.words) }))
-    .filter(({ cost }) => cost < Infinity);
+export function createStreetMatcher(streets: Street[]): StreetMatcher {
+  const streetsByInitial = new Map<string, Set<Street>>();
+  for (const street of streets) {
+    for (const spelling of street.words.flatMap(({ spellings }) => spellings)) {
+      const initial = spelling.charAt(0);
+      streetsByInitial.set(initial, (streetsByInitial.get(initial) ?? new Set()).add(street));
+    }
+  }
+
+  return (tokens) => {
+    const text = joinTokens(tokens);
+    return [...(streetsByInitial.get(text.charAt(0)) ?? [])]
+      .map((street) => ({ street, cost: getMatchCost(text, street.words) }))
+      .filter(({ cost }) => cost < Infinity);
+  };
 }
 
 function createStreet(name: string): Street {
