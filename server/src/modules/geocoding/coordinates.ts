@@ -29,6 +29,12 @@ export function toCoordinates({ x, y }: PlanarPoint): Coordinates {
   };
 }
 
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const start = toPlanarPoint(from);
+  const end = toPlanarPoint(to);
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
 /** Rounds to 6 decimals, about 0.1 m. */
 export function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
