@@ -9,10 +9,16 @@ import type { Config } from './config.js';
 import { connectDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import type { Dependencies } from './dependencies.js';
+import { drainHttpServer } from './http/drain-http-server.js';
 import { createRateLimiter, type RateLimits } from './http/rate-limiter.js';
+import { startCityJobs } from './jobs/city-jobs.js';
+import { startCleanupJob } from './jobs/cleanup-job.js';
+import { startJobQueue } from './jobs/job-queue.js';
+import { createCityConnection } from './modules/city/city-connection.js';
 import { createGeocoder } from './modules/geocoding/geocoder.js';
 import type { StreetIndex } from './modules/geocoding/street-index.js';
 import { createPhotoStorage } from './modules/photos/photo-storage.js';
+import { createDeliveryQueue } from './modules/reports/delivery/delivery-queue.js';
 
 export interface ServerOptions {
   config: Config;
@@ -35,6 +41,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, logger, httpServer = createServer() } = options;
   await migrateDatabase(config.DATABASE_URL);
   const db = connectDatabase(config.DATABASE_URL, logger);
+  const jobQueue = await startJobQueue(db.$client, logger);
   const dependencies: Dependencies = {
     config,
     logger,
@@ -44,7 +51,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     photoStorage: createPhotoStorage(config.PHOTO_DIRECTORY),
     geocoder: createGeocoder(options.streetIndex),
     visionClient: createVisionClient(config),
+    deliveryQueue: await createDeliveryQueue(db, jobQueue),
+    ...createCityConnection(config, db),
   };
+  await startCleanupJob(jobQueue, dependencies);
+  const cityJobs = await startCityJobs(dependencies);
 
   httpServer.on('request', createApp(dependencies, options.middleware));
   if (!httpServer.listening) await once(httpServer.listen(config.PORT), 'listening');
@@ -52,7 +63,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   return {
     dependencies,
     async stop() {
-      await once(httpServer.close(), 'close');
+      await Promise.all([drainHttpServer(httpServer), cityJobs.stop()]);
+      await jobQueue.stop();
       await db.$client.end();
     },
   };

@@ -6,8 +6,10 @@ import { RAISED_RATE_LIMITS } from '../../dev/raised-rate-limits.js';
 import { createStreetGrid } from '../../dev/street-grid.js';
 import { parseConfig } from '../../src/config.js';
 import { createLogger } from '../../src/logger.js';
+import { getCityState } from '../../src/modules/city/city-state-repository.js';
 import { startServer, type ServerOptions } from '../../src/server.js';
 import { createTestEnvironment, type TestEnvironment } from './test-environment.js';
+import { waitUntil } from './wait-until.js';
 
 interface TestServerOptions extends Partial<Pick<ServerOptions, 'rateLimits' | 'middleware'>> {
   /** Configuration variables that replace those of the environment. */
@@ -28,7 +30,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   const { dependencies, stop } = await startServer({
     config: parseConfig({
-      OPEN311_URL: `${url}/none`,
       ...environment.variables,
       PUBLIC_URL: url,
       ...options.variables,
@@ -39,6 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     middleware: options.middleware,
     httpServer,
   });
+  await waitUntil(async () => (await getCityState(dependencies.db)).syncCompletedAt);
 
   return {
     url,

@@ -1,0 +1,51 @@
+import { Open311Error } from './open311-error.js';
+
+const DEFAULT_RETRY_AFTER_MS = 5_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
+
+export interface CityResponse {
+  status: number;
+  text: string;
+  /** Undefined when the body is not JSON. */
+  json: unknown;
+  /** The wait that a 429 response asks for; 0 for any other status. */
+  retryAfterMs: number;
+}
+
+/** Sends one HTTP request. `timeoutMs` covers the connection, the headers and the body. */
+export async function fetchCityResponse(
+  url: string,
+  init: RequestInit,
+  timeoutMs: number,
+): Promise<CityResponse> {
+  // Node 20 can garbage-collect an AbortSignal.timeout() that only AbortSignal.any() references.
+  const timeout = new AbortController();
+  const timer = setTimeout(() => {
+    timeout.abort(new Open311Error('timeout', `The call exceeded timeoutMs ${timeoutMs}`));
+  }, timeoutMs);
+  const signal = init.signal ? AbortSignal.any([init.signal, timeout.signal]) : timeout.signal;
+
+  try {
+    const response = await fetch(url, { ...init, signal });
+    const text = await response.text();
+    const retryAfterMs =
+      response.status === 429 ? parseRetryAfterMs(response.headers.get('Retry-After') ?? '') : 0;
+    return { status: response.status, text, json: parseJson(text), retryAfterMs };
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function parseRetryAfterMs(header: string): number {
+  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  if (Number.isNaN(delayMs)) return DEFAULT_RETRY_AFTER_MS;
+  return Math.min(Math.max(delayMs, 0), MAX_RETRY_AFTER_MS);
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

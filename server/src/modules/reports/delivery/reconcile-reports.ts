@@ -1,0 +1,75 @@
+import { min } from 'date-fns/min';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import { and, eq, inArray, lte, notInArray } from 'drizzle-orm';
+import { deliveryAttempts, reports } from '../../../db/schema/reports.js';
+import type { Dependencies } from '../../../dependencies.js';
+import { applyCityPage, readCompleteListing } from '../sync/city-pages.js';
+import { CLOCK_SKEW_TOLERANCE_MS, hasIdOrToken } from './adopt-tickets.js';
+import { getMatchKeys } from './city-description.js';
+import { type Conditions, markReportFailed, requeueReport } from './transitions.js';
+
+const MAX_UNCONFIRMED_ATTEMPT_COUNT = 3;
+
+/**
+ * Searches one listing for the tickets of all unconfirmed reports. A report is posted again only
+ * if the listing began after its reconcile window, was read to its end, and had no match.
+ */
+export async function reconcileReports(
+  dependencies: Dependencies,
+  signal: AbortSignal,
+): Promise<void> {
+  const { db } = dependencies;
+  const isUnconfirmed = eq(reports.deliveryState, 'unconfirmed');
+  const hadWindowEnded = lte(reports.dueAt, new Date());
+  const attempts = await db
+    .select({ queuedAt: reports.queuedAt, startedAt: deliveryAttempts.startedAt })
+    .from(reports)
+    .leftJoin(deliveryAttempts, eq(deliveryAttempts.reportId, reports.id))
+    .where(isUnconfirmed);
+  if (attempts.length === 0) return;
+
+  const earliestStart = min(attempts.map(({ startedAt, queuedAt }) => startedAt ?? queuedAt));
+  const unidentifiedKeys = await searchTickets(dependencies, earliestStart, signal);
+
+  const listedReportIds = db
+    .select({ id: deliveryAttempts.reportId })
+    .from(deliveryAttempts)
+    .where(inArray(deliveryAttempts.matchKey, unidentifiedKeys));
+  const missingReports = await db
+    .select({ id: reports.id, attemptCount: reports.unconfirmedAttemptCount })
+    .from(reports)
+    .where(and(isUnconfirmed, hadWindowEnded, notInArray(reports.id, listedReportIds)));
+
+  for (const { id, attemptCount } of missingReports) {
+    const conditions: Conditions = [eq(reports.id, id), isUnconfirmed, hadWindowEnded];
+    if (attemptCount < MAX_UNCONFIRMED_ATTEMPT_COUNT) {
+      await requeueReport(dependencies, conditions);
+    } else {
+      await markReportFailed(db, conditions, {
+        errorCode: 'delivery_unconfirmed',
+        errorMessage: null,
+      });
+    }
+  }
+}
+
+/**
+ * Applies every request created since `earliestStart`, which adopts the matching tickets. Returns
+ * the match keys of the records that the city lists with neither id nor token so far.
+ */
+async function searchTickets(
+  dependencies: Dependencies,
+  earliestStart: Date,
+  signal: AbortSignal,
+): Promise<string[]> {
+  const requestedAfter = subMilliseconds(earliestStart, CLOCK_SKEW_TOLERANCE_MS);
+  const unidentifiedKeys: string[] = [];
+
+  for await (const records of readCompleteListing(dependencies, requestedAfter, signal)) {
+    await applyCityPage(dependencies.db, records);
+    for (const record of records) {
+      if (!hasIdOrToken(record)) unidentifiedKeys.push(...getMatchKeys(record.description));
+    }
+  }
+  return unidentifiedKeys;
+}

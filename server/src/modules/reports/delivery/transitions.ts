@@ -1,0 +1,73 @@
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import type { Queryable } from '../../../db/database.js';
+import { deliveryAttempts, type ReportRow, reports } from '../../../db/schema/reports.js';
+import type { Dependencies } from '../../../dependencies.js';
+
+// Each transition is one conditional UPDATE. `conditions` state what the caller knows about the
+// report, so a caller with outdated knowledge changes nothing.
+export type Conditions = [SQL, ...SQL[]];
+
+/** A ticket is proof of delivery, so this transition applies in every other state. */
+export async function markReportSubmitted(
+  db: Queryable,
+  reportId: string,
+  ticket: { id: string | null; token: string | null },
+): Promise<void> {
+  await db.transaction(async (transaction) => {
+    await transaction
+      .update(reports)
+      .set({
+        deliveryState: 'submitted',
+        cityRequestId: ticket.id,
+        cityToken: ticket.token,
+        submittedAt: new Date(),
+        jobId: null,
+        dueAt: null,
+        errorCode: null,
+        errorMessage: null,
+      })
+      .where(and(eq(reports.id, reportId), ne(reports.deliveryState, 'submitted')));
+    await transaction.delete(deliveryAttempts).where(eq(deliveryAttempts.reportId, reportId));
+  });
+}
+
+export async function markReportFailed(
+  db: Queryable,
+  conditions: Conditions,
+  error: Pick<ReportRow, 'errorCode' | 'errorMessage'>,
+): Promise<void> {
+  await db
+    .update(reports)
+    .set({ deliveryState: 'failed', jobId: null, dueAt: null, ...error })
+    .where(and(...conditions));
+}
+
+/** Starts the reconcile window. */
+export async function markReportsUnconfirmed(
+  { db, config }: Dependencies,
+  conditions: Conditions,
+): Promise<void> {
+  await db
+    .update(reports)
+    .set({
+      deliveryState: 'unconfirmed',
+      dueAt: new Date(Date.now() + config.OPEN311_RECONCILE_WINDOW_MS),
+      unconfirmedAttemptCount: sql`${reports.unconfirmedAttemptCount} + 1`,
+    })
+    .where(and(eq(reports.deliveryState, 'posting'), ...conditions));
+}
+
+/** Gives the report a new job, which starts after `delayMs`. */
+export async function requeueReport(
+  { deliveryQueue }: Dependencies,
+  conditions: Conditions,
+  delayMs = 0,
+): Promise<void> {
+  await deliveryQueue.runTransaction(async (transaction, enqueueJob) => {
+    const job = await enqueueJob(delayMs);
+    await transaction
+      .update(reports)
+      .set({ ...job, deferralCount: sql`${reports.deferralCount} + 1` })
+      .where(and(...conditions));
+  });
+}

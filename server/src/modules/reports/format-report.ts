@@ -1,0 +1,31 @@
+import { getPhotoUrl } from '../photos/photo-service.js';
+import type { StoredReport } from './report-repository.js';
+import type { Report } from './report-schemas.js';
+
+const STATUS_BY_DELIVERY_STATE: Record<StoredReport['deliveryState'], Report['status']> = {
+  queued: 'submitting',
+  posting: 'submitting',
+  unconfirmed: 'submitting',
+  submitted: 'submitted',
+  failed: 'failed',
+};
+
+function getPendingReason({ deliveryState, deferralCount }: StoredReport): Report['pendingReason'] {
+  if (deliveryState === 'unconfirmed') return 'unconfirmed';
+  const isPending = STATUS_BY_DELIVERY_STATE[deliveryState] === 'submitting';
+  return isPending && deferralCount > 0 ? 'city_unavailable' : null;
+}
+
+export function formatReport(report: StoredReport, publicUrl: string): Report {
+  return {
+    ...report,
+    status: STATUS_BY_DELIVERY_STATE[report.deliveryState],
+    pendingReason: getPendingReason(report),
+    photoUrl: getPhotoUrl(publicUrl, report.photoId),
+    statusEvents: report.statusEvents.map((event) => ({
+      ...event,
+      reportId: report.id,
+      at: new Date(event.at),
+    })),
+  };
+}
