@@ -1,4 +1,4 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, lt } from 'drizzle-orm';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Database } from './database.js';
 import { rateLimitCounters } from './schema/rate-limits.js';
@@ -21,4 +21,8 @@ export function createSharedLimiter(db: Database, options: LimiterOptions): Rate
     // The cleanup job deletes expired counters.
     clearExpiredByTimeout: false,
   });
+}
+
+export async function deleteExpiredCounters(db: Database): Promise<void> {
+  await db.delete(rateLimitCounters).where(lt(rateLimitCounters.expire, Date.now()));
 }

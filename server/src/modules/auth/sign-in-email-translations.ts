@@ -32,7 +32,7 @@ export const SIGN_IN_EMAIL_TRANSLATIONS: Record<Language, Translation> = {
     heading: '您的登入驗證碼',
     instruction: `請在 Fogline 應用程式中輸入此驗證碼。驗證碼只能使用一次，${CODE_LIFETIME_MINUTES} 分鐘內有效。`,
     warning: '請勿將驗證碼告訴任何人。如果您沒有索取驗證碼，請忽略這封郵件。',
-    disclaimer: 'Fogline 是獨立的應用程式，與三藩市市縣政府及官方 SF311 應用程式均無關聯。',
+    disclaimer: 'Fogline 是獨立的應用程式，與三藩市政府及官方 SF311 應用程式均無關聯。',
   },
   fil: {
     formatSubject: (code) => `${code} ang iyong Fogline code`,

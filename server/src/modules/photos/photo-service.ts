@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
-import type { Queryable } from '../../db/database.js';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Queryable } from '../../db/database.js';
 import { photos, type Photo } from '../../db/schema/photos.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HttpError } from '../../http/http-error.js';
 import { uuidSchema } from '../../http/schemas.js';
+import { lockUser } from '../account/user-lock.js';
 import { encodePhoto } from './encode-photo.js';
 
 type PhotoDependencies = Pick<Dependencies, 'db' | 'photoStorage'>;
+
+const getPhotoQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(photos)
+    .where(eq(photos.id, sql.placeholder('photoId')))
+    .prepare('find_photo'),
+);
 
 export function getPhotoUrl(publicUrl: string, photoId: string): string {
   return `${publicUrl}/photos/${photoId}`;
@@ -21,8 +30,8 @@ export async function storePhoto(
 ): Promise<string> {
   const id = randomUUID();
   const files = await encodePhoto(upload);
-  // The insert locks the user's row until the commit, so an account deletion sees these files.
   await db.transaction(async (transaction) => {
+    await lockUser(transaction, userId, 'key share');
     await transaction.insert(photos).values({ id, userId });
     await photoStorage.writePhoto(id, files);
   });
@@ -36,6 +45,7 @@ export async function storePhoto(
 export async function getOwnPhoto(db: Queryable, userId: string, photoUrl: string): Promise<Photo> {
   const { data: photoId } = uuidSchema.safeParse(/\/photos\/([^/]+)$/.exec(photoUrl)?.[1]);
   if (photoId) {
+    await lockUser(db, userId, 'key share');
     const [photo] = await db
       .select()
       .from(photos)
@@ -51,10 +61,7 @@ export async function publishPhoto(db: Queryable, photoId: string): Promise<void
   await db.update(photos).set({ isPublic: true }).where(eq(photos.id, photoId));
 }
 
-export async function deletePhotoIfUnreferenced(
-  { db, photoStorage }: PhotoDependencies,
-  photoId: string,
-): Promise<void> {
-  await db.delete(photos).where(eq(photos.id, photoId));
-  await photoStorage.deletePhoto(photoId);
+export async function findPhoto(db: Queryable, photoId: string): Promise<Photo | undefined> {
+  const [photo] = await getPhotoQuery(db).execute({ photoId });
+  return photo;
 }
