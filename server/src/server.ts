@@ -7,7 +7,7 @@ import { createMailer } from './clients/mailer.js';
 import { createVisionClient } from './clients/vision-client.js';
 import type { Config } from './config.js';
 import { connectDatabase } from './db/database.js';
-import { migrateDatabase } from './db/migrate.js';
+import { migrateDatabase, runWithSchemaLock } from './db/migrate.js';
 import type { Dependencies } from './dependencies.js';
 import { drainHttpServer } from './http/drain-http-server.js';
 import { createRateLimiter, type RateLimits } from './http/rate-limiter.js';
@@ -41,7 +41,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, logger, httpServer = createServer() } = options;
   await migrateDatabase(config.DATABASE_URL);
   const db = connectDatabase(config.DATABASE_URL, logger);
-  const jobQueue = await startJobQueue(db.$client, logger);
+  // pg-boss creates a table for each queue, which deadlocks if two instances do so at once.
+  const { jobQueue, deliveryQueue } = await runWithSchemaLock(config.DATABASE_URL, async () => {
+    const jobQueue = await startJobQueue(db.$client, logger);
+    return { jobQueue, deliveryQueue: await createDeliveryQueue(db, jobQueue) };
+  });
   const dependencies: Dependencies = {
     config,
     logger,
@@ -51,10 +55,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     photoStorage: createPhotoStorage(config.PHOTO_DIRECTORY),
     geocoder: createGeocoder(options.streetIndex),
     visionClient: createVisionClient(config),
-    deliveryQueue: await createDeliveryQueue(db, jobQueue),
+    deliveryQueue,
     ...createCityConnection(config, db),
   };
-  await startCleanupJob(jobQueue, dependencies);
+  const cleanupJob = startCleanupJob(dependencies);
   const cityJobs = await startCityJobs(dependencies);
 
   httpServer.on('request', createApp(dependencies, options.middleware));
@@ -63,7 +67,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   return {
     dependencies,
     async stop() {
-      await Promise.all([drainHttpServer(httpServer), cityJobs.stop()]);
+      await Promise.all([drainHttpServer(httpServer), cityJobs.stop(), cleanupJob.stop()]);
       await jobQueue.stop();
       await db.$client.end();
     },

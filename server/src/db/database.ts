@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 8000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -21,10 +22,21 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
   });
   pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle 0.45 never releases a pooled connection whose BEGIN fails, which exhausts the pool.
+  db.transaction = async (runTransaction, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runTransaction, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
-/** Returns a getter that builds the query once per database, which halves a request's CPU time. */
+/** Returns a getter that builds the query once per database, instead of once per call. */
 export function definePreparedQuery<Query>(
   prepareQuery: (db: Queryable) => Query,
 ): (db: Queryable) => Query {

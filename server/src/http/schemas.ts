@@ -17,10 +17,12 @@ export const longitudeSchema = z.number().min(-180).max(180);
 
 /** Reads a number from a query string. Unlike `z.coerce`, it rejects a blank value. */
 export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number> {
-  return z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
-    schema,
-  );
+  return z
+    .preprocess(
+      (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+      schema,
+    )
+    .nonoptional();
 }
 
 export const coordinatesQuerySchema = z.object({

@@ -1,4 +1,6 @@
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
+import type { TestServer } from './test-server.js';
 import type { TestUser } from './users.js';
 
 export function createImage({ width = 64, height = 48 } = {}) {
@@ -17,4 +19,9 @@ export async function uploadPhoto(
     201,
   );
   return response.body;
+}
+
+export async function listPhotoFiles(server: TestServer, photoId = '') {
+  const paths = await readdir(server.dependencies.config.PHOTO_DIRECTORY, { recursive: true });
+  return paths.filter((path) => path.endsWith('.jpg') && path.includes(photoId));
 }
