@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import express, { type Express } from 'express';
 import { createErrorHandler, rejectUnknownRoute } from '../../src/http/error-handler.js';
@@ -11,6 +12,9 @@ import { CITY_FAULT_LABELS, MODEL_FAULT_LABELS } from './fault-labels.js';
 import { createFaultRouter } from './fault-routes.js';
 import { createStreetRouter } from './street-routes.js';
 import { createTicketRouter } from './ticket-routes.js';
+
+const require = createRequire(import.meta.url);
+const FONT_STYLESHEET_PATH = require.resolve('@fontsource-variable/inter');
 
 interface ConsoleOptions {
   inbox: Inbox;
@@ -41,6 +45,7 @@ export function createConsoleApp(options: ConsoleOptions): Express {
 
   app.use(express.static(path.join(import.meta.dirname, 'public')));
   app.use('/assets', express.static(path.join(import.meta.dirname, '../../../assets')));
+  app.use('/font', express.static(path.dirname(FONT_STYLESHEET_PATH)));
   app.use(rejectUnknownRoute, createErrorHandler(createLogger()));
   return app;
 }

@@ -10,8 +10,8 @@ import { buildCityDescription } from '../../src/modules/reports/delivery/city-de
 import type { FakeCity } from '../fake-city/fake-city.js';
 import type { NewTicket } from '../fake-city/ticket-store.js';
 
-// About 33 m south of the preview's device position.
-const NEARBY_POSITION = { lat: 37.7601, lng: -122.42155 };
+// About 33 m north of the preview's device position.
+const NEARBY_POSITION = { lat: 37.7607, lng: -122.42155 };
 
 /**
  * The fake city keeps its tickets in memory, so each start restores one per submitted report.

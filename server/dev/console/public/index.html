@@ -5,12 +5,18 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Fogline console</title>
     <link rel="icon" href="assets/logo.svg" />
+    <link rel="stylesheet" href="font/index.css" />
     <link rel="stylesheet" href="page.css" />
     <link rel="stylesheet" href="components.css" />
     <script type="module" src="main.js"></script>
   </head>
   <body>
-    <aside class="phone" aria-label="Preview">
+    <aside class="phone" aria-label="Preview" aria-busy="true">
+      <div>
+        <img src="assets/logo.svg" alt="" width="72" height="72" />
+        <h2>Starting the preview…</h2>
+        <p class="caption">Expo’s first build can take a minute or two.</p>
+      </div>
       <iframe
         id="preview"
         title="Fogline preview"
@@ -51,7 +57,7 @@
           </section>
           <section>
             <h2>Device</h2>
-            <p class="caption">A change reloads the preview. Its first load can take a minute.</p>
+            <p class="caption">A change reloads the preview.</p>
             <form id="device" class="switches">
               <label
                 >Camera

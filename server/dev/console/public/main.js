@@ -1,5 +1,6 @@
 import { requestJson } from './api.js';
 import { refreshMessages } from './messages.js';
+import { loadPreview } from './preview.js';
 import { bindDeviceSwitches, bindFaultSwitches, refreshFaults } from './switches.js';
 import { refreshTickets } from './tickets.js';
 
@@ -20,4 +21,4 @@ async function pollServer() {
 const { previewUrl, faultLabels } = await requestJson('GET', 'settings');
 bindDeviceSwitches(previewUrl);
 bindFaultSwitches(faultLabels);
-await pollServer();
+await Promise.all([loadPreview(previewUrl), pollServer()]);

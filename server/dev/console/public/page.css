@@ -37,7 +37,7 @@ body {
   background: linear-gradient(var(--background-top), transparent 300px) no-repeat var(--background);
   color: var(--text);
   font:
-    15px/1.4 Inter,
+    15px/1.4 'Inter Variable',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -57,7 +57,21 @@ body {
   border: 10px solid #2e2824;
   border-radius: 46px;
   background: var(--background);
-  box-shadow: 0 24px 60px #160a0459;
+  box-shadow: 0 16px 32px #160a0440;
+
+  > div {
+    position: absolute;
+    inset: 0;
+    display: none;
+    place-content: center;
+    justify-items: center;
+    gap: 8px;
+    background: inherit;
+  }
+
+  &[aria-busy='true'] > div {
+    display: grid;
+  }
 }
 
 iframe {

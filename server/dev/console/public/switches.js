@@ -1,4 +1,5 @@
 import { requestJson } from './api.js';
+import { loadPreview } from './preview.js';
 
 const deviceForm = document.getElementById('device');
 const faultForm = document.getElementById('faults');
@@ -6,18 +7,14 @@ const faultForm = document.getElementById('faults');
 /** The console's query string holds the device conditions, so they survive a reload. */
 export function bindDeviceSwitches(previewUrl) {
   const parameters = new URLSearchParams(location.search);
-  const loadPreview = () => {
-    document.getElementById('preview').src = `${previewUrl}/?${parameters}`;
-  };
 
   for (const select of deviceForm.elements) select.value = parameters.get(select.name) ?? '';
   deviceForm.addEventListener('change', ({ target }) => {
     if (target.value) parameters.set(target.name, target.value);
     else parameters.delete(target.name);
     history.replaceState(null, '', `?${parameters}`);
-    loadPreview();
+    void loadPreview(previewUrl);
   });
-  loadPreview();
 }
 
 export function bindFaultSwitches(faultLabels) {
