@@ -38,6 +38,8 @@ async function renderIcons(): Promise<void> {
 
   const splashIcon = await renderCenteredLogo(ICON_SIZE_PIXELS);
   await splashIcon.toFile('assets/splash-icon.png');
+
+  await sharp('assets/logo.svg').resize(108).toFile('server/assets/email-logo.png');
 }
 
 void Promise.all([renderScenes(), renderIcons()]);
