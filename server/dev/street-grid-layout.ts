@@ -33,7 +33,7 @@ const MISSION: Grid = {
         ['Church St', -585, 'Market St', 'Cesar Chavez St', 200, 1450],
         ['Dolores St', -390, 'Market St', 'Cesar Chavez St', 0, 1350],
         ['Guerrero St', -195, 'Market St', 'Cesar Chavez St', 0, 1450],
-        ['Valencia St', 0, 'Market St', 'Cesar Chavez St', 18, 1560],
+        ['Valencia St', 0, 'Market St', 'Cesar Chavez St', 14, 1560],
         ['Lexington St', 65, '18th St', '21st St', 100, 400],
         ['Bartlett St', 97, '21st St', 'Cesar Chavez St', 0, 560],
         ['San Carlos St', 128, '18th St', '21st St', 100, 400],

@@ -1,4 +1,4 @@
-import { type PlanarPoint, toPlanarPoint } from './coordinates.js';
+import { getVectorLength, type PlanarPoint, toPlanarPoint } from './coordinates.js';
 import type { StreetSegment } from './street-index.js';
 
 export type Side = 'left' | 'right';
@@ -30,13 +30,13 @@ export function createCenterline(segment: StreetSegment): Centerline {
   let startMeters = 0;
   for (const [index, start] of points.entries()) {
     const end = points[index + 1] ?? start;
-    const lengthMeters = Math.hypot(end.x - start.x, end.y - start.y);
+    const lengthMeters = getVectorLength(end.x - start.x, end.y - start.y);
     if (lengthMeters === 0) continue;
     const direction = { x: (end.x - start.x) / lengthMeters, y: (end.y - start.y) / lengthMeters };
     edges.push({ start, direction, startMeters, lengthMeters });
     startMeters += lengthMeters;
   }
-  return { ...segment, edges, lengthMeters: startMeters };
+  return { edges, lengthMeters: startMeters, ...segment };
 }
 
 export function getLinearPosition(centerline: Centerline, point: PlanarPoint): LinearPosition {
@@ -45,7 +45,10 @@ export function getLinearPosition(centerline: Centerline, point: PlanarPoint): L
     const x = point.x - start.x;
     const y = point.y - start.y;
     const edgeMeters = clamp(x * direction.x + y * direction.y, 0, lengthMeters);
-    const offsetMeters = Math.hypot(x - direction.x * edgeMeters, y - direction.y * edgeMeters);
+    const offsetMeters = getVectorLength(
+      x - direction.x * edgeMeters,
+      y - direction.y * edgeMeters,
+    );
     if (offsetMeters < nearest.offsetMeters) {
       const side = direction.x * y - direction.y * x > 0 ? 'left' : 'right';
       nearest = { alongMeters: startMeters + edgeMeters, offsetMeters, side };

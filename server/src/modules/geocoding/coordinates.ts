@@ -32,7 +32,12 @@ export function toCoordinates({ x, y }: PlanarPoint): Coordinates {
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const start = toPlanarPoint(from);
   const end = toPlanarPoint(to);
-  return Math.hypot(end.x - start.x, end.y - start.y);
+  return getVectorLength(end.x - start.x, end.y - start.y);
+}
+
+/** Several times faster than Math.hypot, and reverse geocoding calls it for every nearby edge. */
+export function getVectorLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
 }
 
 /** Rounds to 6 decimals, about 0.1 m. */

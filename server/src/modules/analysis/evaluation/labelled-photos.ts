@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
+import { z } from 'zod';
 import inputLimits from '../../../data/input-limits.json' with { type: 'json' };
+import { parseCsv, parseCsvRow } from '../../../parse-csv.js';
 import type { ServiceType } from '../../service-types/service-type-schemas.js';
+
+const labelSchema = z.object({ file: z.string().min(1), service: z.string().default('') });
 
 export interface LabelledPhoto {
   fileName: string;
@@ -17,20 +20,12 @@ export async function readLabelledPhotos(
   directory: string,
   services: ServiceType[],
 ): Promise<LabelledPhoto[]> {
-  const rows = parse<Record<string, string>>(await readFile(path.join(directory, 'labels.csv')), {
-    bom: true,
-    columns: (header) => header.map((name) => name.toLowerCase()),
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    trim: true,
-  });
-  if (rows.length === 0) throw new Error('labels.csv lists no photo');
+  const csvText = await readFile(path.join(directory, 'labels.csv'), 'utf8');
+  const labels = parseCsv(csvText, ['file', 'service']).map((row) => parseCsvRow(labelSchema, row));
+  if (labels.length === 0) throw new Error('labels.csv lists no photo');
 
   const photos: LabelledPhoto[] = [];
-  for (const { file, service } of rows) {
-    if (!file || service === undefined) {
-      throw new Error('Every row of labels.csv needs the comma-separated columns file and service');
-    }
+  for (const { file, service } of labels) {
     photos.push({
       fileName: file,
       expectedServiceCode: service === '' ? null : getServiceCode(services, service),

@@ -1,5 +1,5 @@
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
+import { type CsvRow, parseCsv, parseCsvRow } from '../../../parse-csv.js';
 import type { AddressRange, StreetSegment } from '../street-index.js';
 import { cityPositionSchema } from './city-position.js';
 import { DOWNLOAD_ROW_LIMIT } from './datasets.js';
@@ -29,57 +29,44 @@ const streetStatusSchema = z.object({
   active: z.stringbool({ error: 'expected true or false' }),
 });
 
-const streetGeometrySchema = z.object({
-  line: lineStringSchema,
-  lf_fadd: houseNumberSchema,
-  lf_toadd: houseNumberSchema,
-  rt_fadd: houseNumberSchema,
-  rt_toadd: houseNumberSchema,
-});
+const HALF_RANGE_MESSAGE = 'expected both ends of the address range, or neither';
 
-interface CsvRow {
-  record: Record<string, string>;
-  info: { lines: number };
-}
+const streetGeometrySchema = z
+  .object({
+    line: lineStringSchema,
+    lf_fadd: houseNumberSchema,
+    lf_toadd: houseNumberSchema,
+    rt_fadd: houseNumberSchema,
+    rt_toadd: houseNumberSchema,
+  })
+  .refine((row) => !row.lf_fadd === !row.lf_toadd, { path: ['lf_fadd'], error: HALF_RANGE_MESSAGE })
+  .refine((row) => !row.rt_fadd === !row.rt_toadd, {
+    path: ['rt_fadd'],
+    error: HALF_RANGE_MESSAGE,
+  });
+
+const REQUIRED_COLUMNS = Object.keys({
+  ...streetStatusSchema.shape,
+  ...streetGeometrySchema.shape,
+});
 
 /** Parses the CSV of DataSF's "Streets - Active and Retired" and keeps the streets that exist. */
 export function parseStreets(csvText: string): StreetSegment[] {
-  const rows = parse<CsvRow>(csvText, {
-    columns: parseHeader,
-    cast: (value) => value.trim(),
-    info: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-  });
+  const rows = parseCsv(csvText, REQUIRED_COLUMNS);
   if (rows.length === API_DEFAULT_ROW_LIMIT || rows.length === DOWNLOAD_ROW_LIMIT) {
     throw new Error(`The CSV has exactly ${rows.length} rows, so the API's $limit truncated it`);
   }
   const segments = rows.map(toSegment).filter((segment) => segment !== null);
-  if (segments.length === 0) throw new Error('The CSV has no active street');
+  if (segments.length === 0) throw new Error('The CSV has no active street with a streetname');
   return segments;
 }
 
-function parseHeader(header: string[]): string[] {
-  const columns = header.map((name) => name.toLowerCase());
-  const requiredColumns = Object.keys({
-    ...streetStatusSchema.shape,
-    ...streetGeometrySchema.shape,
-  });
-  const missingColumns = requiredColumns.filter((name) => !columns.includes(name));
-  if (missingColumns.length > 0) {
-    throw new Error(
-      `The first line lacks the columns ${missingColumns.join(', ')}; expected the header of a comma-separated UTF-8 file`,
-    );
-  }
-  return columns;
-}
-
 function toSegment(row: CsvRow): StreetSegment | null {
-  const { streetname, layer, active } = parseRow(streetStatusSchema, row);
+  const { streetname, layer, active } = parseCsvRow(streetStatusSchema, row);
   if (!active || EXCLUDED_LAYER_PATTERN.test(layer) || EXCLUDED_NAME_PATTERN.test(streetname)) {
     return null;
   }
-  const geometry = parseRow(streetGeometrySchema, row);
+  const geometry = parseCsvRow(streetGeometrySchema, row);
   return {
     name: formatStreetName(streetname),
     points: geometry.line,
@@ -88,16 +75,6 @@ function toSegment(row: CsvRow): StreetSegment | null {
   };
 }
 
-function parseRow<Output>(schema: z.ZodType<Output>, { record, info }: CsvRow): Output {
-  const result = schema.safeParse(record);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const column = String(issue?.path[0]);
-  const value = record[column]?.slice(0, 60);
-  throw new Error(`Line ${info.lines}, column ${column}, value "${value}": ${issue?.message}`);
-}
-
 function toAddressRange(first: number, last: number): AddressRange | null {
-  if (first === 0 && last === 0) return null;
-  return [first || last, last || first];
+  return first === 0 ? null : [first, last];
 }

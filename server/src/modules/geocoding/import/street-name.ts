@@ -10,8 +10,10 @@ const IRREGULAR_WORDS = new Map([
 /** Converts DataSF's spelling to a street sign's: "03RD ST" gives "3rd St". */
 export function formatStreetName(sourceName: string): string {
   return sourceName
+    .normalize('NFC')
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim()
     .replace(/^0+/, '')
     .replace(/^(\d+\w+) ti st$/, '$1 st (treasure island)')
     .replace(/(?<![\p{Letter}\d])\p{Letter}+/gu, capitalizeWord)

@@ -1,7 +1,7 @@
-import { closest, distance } from 'fastest-levenshtein';
 import type { Centerline } from '../centerline.js';
 import type { AddressMatch } from '../geocoding-schemas.js';
 import { type Candidate, findCandidates } from './candidates.js';
+import { createSpellingCorrector } from './spelling-corrector.js';
 import { createStreetMatcher, groupStreets } from './streets.js';
 import { tokenizeQuery } from './tokenize.js';
 
@@ -9,21 +9,11 @@ const MAX_RESULT_COUNT = 8;
 const MAX_COST_ABOVE_BEST = 5;
 // Bounds the work per query, and is enough for an intersection of two long names.
 const MAX_TOKEN_COUNT = 12;
-const MIN_CORRECTED_WORD_LENGTH = 5;
-const MAX_EDIT_DISTANCE = 2;
 
 export function createAddressSearch(centerlines: Centerline[]): (query: string) => AddressMatch[] {
   const streets = groupStreets(centerlines);
   const matchStreets = createStreetMatcher(streets);
-  const vocabulary = [
-    ...new Set(streets.flatMap(({ words }) => words.flatMap(({ spellings }) => spellings))),
-  ];
-
-  function correctSpelling(token: string): string {
-    if (token.length < MIN_CORRECTED_WORD_LENGTH || /\d/.test(token)) return token;
-    const word = closest(token, vocabulary);
-    return word[0] === token[0] && distance(token, word) <= MAX_EDIT_DISTANCE ? word : token;
-  }
+  const correctSpelling = createSpellingCorrector(streets);
 
   return (query) => {
     const tokens = tokenizeQuery(query).slice(0, MAX_TOKEN_COUNT);

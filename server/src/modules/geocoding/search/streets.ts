@@ -33,7 +33,8 @@ export function groupStreets(centerlines: Centerline[]): Street[] {
 export function createStreetMatcher(streets: Street[]): StreetMatcher {
   const streetsByInitial = new Map<string, Set<Street>>();
   for (const street of streets) {
-    for (const spelling of street.words.flatMap(({ spellings }) => spellings)) {
+    const nameWords = street.words.filter(({ isType }) => !isType);
+    for (const spelling of nameWords.flatMap(({ spellings }) => spellings)) {
       const initial = spelling.charAt(0);
       streetsByInitial.set(initial, (streetsByInitial.get(initial) ?? new Set()).add(street));
     }

@@ -8,7 +8,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   // The city, state or ZIP code and all that follows, also while it is being typed.
   [/\b(san fr(?!ancisco golf)|s\.?f\b|(ca\W+)?94\d{3}\b).*|,\s*(s|sa|san|san f|ca)\s*$/s, ''],
   // A unit: "Apt 4", "Suite 200", "#4".
-  [/(\b(apt|apartment|unit|suite|ste|floor)\b\W+\w|(?<=[a-z]\W*)#).*/s, ''],
+  [/(\b(apt|apartment|unit|suite|ste|floor)\b\W+\w|(?<!^)#).*/s, ''],
   // The end of a house number: "780A", "780-782", "780 1/2".
   [/(?<=^\d+)(-?[a-z]|\s*[-–]\s*\d+|\s+1[/⁄]2)(?=\s+\w)/, ''],
   [/\b(near|(the )?corner( of)?|block of|calle|esquina de)\b/g, ''],

@@ -1,0 +1,14 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { onTestFinished } from 'vitest';
+
+/** Creates a directory that holds `files` by name, for one test. */
+export async function createTemporaryDirectory(files: Record<string, string | Buffer> = {}) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'fogline-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  for (const [name, content] of Object.entries(files)) {
+    await writeFile(path.join(directory, name), content);
+  }
+  return directory;
+}
