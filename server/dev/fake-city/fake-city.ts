@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { ParsedUrlQuery } from 'node:querystring';
 import express, { type Request } from 'express';
-import type { CityFaultName } from './faults.js';
+import type { CallFault, CityFaultName, FaultContext } from './faults.js';
 import { createOutageMiddleware } from './outage-middleware.js';
 import { createReadRouter } from './read-routes.js';
 import { createSubmissionHandler } from './submission-route.js';
@@ -14,7 +14,6 @@ const SLOW_TOKEN_DELAY_MS = 45 * 60_000;
 interface FakeCityOptions {
   /** The time from a POST to its ticket's tracking number. */
   idDelayMs?: number;
-  maxPageSize?: number;
 }
 
 export interface CityCall {
@@ -26,7 +25,7 @@ export interface CityCall {
   receivedAt: Date;
 }
 
-type FaultSelector = (call: CityCall) => CityFaultName | null | undefined;
+type FaultSelector = (call: CityCall) => CallFault | undefined;
 
 export interface FakeCity extends TicketStore {
   url: string;
@@ -40,23 +39,22 @@ export interface FakeCity extends TicketStore {
   setFaultSelector: (selectFault: FaultSelector) => void;
   /** Answers the calls that `hang` and `accept_then_hang` are holding. */
   releaseHangingCalls: () => void;
+  /** Forgets all tickets and calls. */
+  clearRecords: () => void;
   close: () => Promise<void>;
 }
 
 /** Starts an Open311 server that behaves like San Francisco's, on an ephemeral loopback port. */
-export async function startFakeCity(options: FakeCityOptions = {}): Promise<FakeCity> {
-  const { idDelayMs = 2000, maxPageSize = 200 } = options;
+export async function startFakeCity({ idDelayMs = 2000 }: FakeCityOptions = {}): Promise<FakeCity> {
   const calls: CityCall[] = [];
-  const callFaults = new WeakMap<Request, CityFaultName | null>();
+  const callFaults = new WeakMap<Request, CallFault>();
   const releases = new EventEmitter().setMaxListeners(0);
   let fault: CityFaultName | null = null;
   let selectFault: FaultSelector = () => null;
 
   const store = createTicketStore(() => (fault === 'slow_token' ? SLOW_TOKEN_DELAY_MS : idDelayMs));
-  const context = {
-    store,
-    maxPageSize,
-    getCallFault: (request: Request) => callFaults.get(request) ?? null,
+  const context: FaultContext = {
+    getCallFault: (request) => callFaults.get(request) ?? null,
     waitForRelease: () => once(releases, 'release'),
   };
 
@@ -74,17 +72,11 @@ export async function startFakeCity(options: FakeCityOptions = {}): Promise<Fake
       next();
     })
     .use(createOutageMiddleware(context))
-    .use(createReadRouter(context))
-    .post('/requests.json', createSubmissionHandler(context))
+    .use(createReadRouter(store, context))
+    .post('/requests.json', createSubmissionHandler(store, context))
     .listen(0, HOST);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
-
-  async function close(): Promise<void> {
-    if (!server.listening) return;
-    server.close().closeAllConnections();
-    await once(server, 'close');
-  }
 
   return {
     ...store,
@@ -95,7 +87,7 @@ export async function startFakeCity(options: FakeCityOptions = {}): Promise<Fake
     getFault: () => fault,
     async setFault(nextFault) {
       fault = nextFault;
-      if (fault === 'refuse_connections') await close();
+      if (fault === 'refuse_connections') server.close();
       else if (!server.listening) await once(server.listen(port, HOST), 'listening');
     },
     setFaultSelector(selector) {
@@ -104,6 +96,13 @@ export async function startFakeCity(options: FakeCityOptions = {}): Promise<Fake
     releaseHangingCalls() {
       releases.emit('release');
     },
-    close,
+    clearRecords() {
+      store.deleteTickets();
+      calls.length = 0;
+    },
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
   };
 }

@@ -1,3 +1,5 @@
+import type { Request } from 'express';
+
 export const CITY_FAULT_NAMES = [
   // Every call fails, and no ticket is created.
   'refuse_connections',
@@ -14,11 +16,27 @@ export const CITY_FAULT_NAMES = [
   'accept_then_hang',
   'accept_then_500',
   'accept_then_html',
-  // A POST succeeds, and the ticket behaves differently.
+  // A POST succeeds, and later reads differ.
   'slow_token',
   'pending_token_404',
   'changed_service_code',
   'changed_whitespace',
+  'ignored_page_size',
 ] as const;
 
 export type CityFaultName = (typeof CITY_FAULT_NAMES)[number];
+
+/** Sent in place of the normal response. A string body is sent as it is, any other as JSON. */
+export interface StubResponse {
+  status: number;
+  body: unknown;
+  headers?: Record<string, string>;
+}
+
+export type CallFault = CityFaultName | StubResponse | null;
+
+export interface FaultContext {
+  getCallFault: (request: Request) => CallFault;
+  /** Resolves at the next `releaseHangingCalls`. */
+  waitForRelease: () => Promise<unknown>;
+}

@@ -1,20 +1,26 @@
-import type { Request, RequestHandler } from 'express';
-import type { CityFaultName } from './faults.js';
+import type { RequestHandler } from 'express';
+import type { FaultContext } from './faults.js';
 import { sendError, sendFirewallPage } from './wire-format.js';
 
 export const RETRY_AFTER_SECONDS = 2;
 
-interface OutageMiddlewareOptions {
-  getCallFault: (request: Request) => CityFaultName | null;
-  waitForRelease: () => Promise<unknown>;
-}
-
 /** Applies the faults that end any call before its route runs. */
-export function createOutageMiddleware(options: OutageMiddlewareOptions): RequestHandler {
+export function createOutageMiddleware({
+  getCallFault,
+  waitForRelease,
+}: FaultContext): RequestHandler {
   return async (request, response, next) => {
-    switch (options.getCallFault(request)) {
+    const fault = getCallFault(request);
+    if (fault && typeof fault === 'object') {
+      response
+        .status(fault.status)
+        .set(fault.headers ?? {})
+        .send(fault.body);
+      return;
+    }
+    switch (fault) {
       case 'hang':
-        await options.waitForRelease();
+        await waitForRelease();
         sendError(response, 504, 'Gateway timeout');
         return;
       case 'unavailable_503':

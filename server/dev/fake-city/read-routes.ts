@@ -1,6 +1,6 @@
-import { type Request, Router } from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
-import type { CityFaultName } from './faults.js';
+import type { FaultContext } from './faults.js';
 import { FAKE_SERVICES, findFakeService } from './services.js';
 import type { Ticket, TicketStore } from './ticket-store.js';
 import {
@@ -20,13 +20,7 @@ const listQuerySchema = z.object({
   start_date: z.coerce.date().catch(new Date(0)),
 });
 
-interface ReadRouterOptions {
-  store: TicketStore;
-  maxPageSize: number;
-  getCallFault: (request: Request) => CityFaultName | null;
-}
-
-export function createReadRouter({ store, maxPageSize, getCallFault }: ReadRouterOptions): Router {
+export function createReadRouter(store: TicketStore, { getCallFault }: FaultContext): Router {
   const router = Router();
 
   function findTicket(idOrToken: string): Ticket | undefined {
@@ -45,7 +39,8 @@ export function createReadRouter({ store, maxPageSize, getCallFault }: ReadRoute
 
   router.get('/requests.json', (request, response) => {
     const query = listQuerySchema.parse(request.query);
-    const pageSize = Math.min(query.page_size, maxPageSize);
+    const pageSize =
+      getCallFault(request) === 'ignored_page_size' ? DEFAULT_PAGE_SIZE : query.page_size;
     const tickets = store
       .getTickets()
       .filter((ticket) => ticket.requestedAt >= query.start_date)

@@ -1,6 +1,6 @@
 import type { ParsedUrlQuery } from 'node:querystring';
-import type { Request, RequestHandler } from 'express';
-import type { CityFaultName } from './faults.js';
+import type { RequestHandler } from 'express';
+import type { CallFault, FaultContext } from './faults.js';
 import { findFakeService } from './services.js';
 import type { NewTicket, TicketStore } from './ticket-store.js';
 import { formatTicketReference, sendError, sendFirewallPage } from './wire-format.js';
@@ -9,16 +9,13 @@ const DESCRIPTION_MAX_LENGTH = 4000;
 const PHOTO_TIMEOUT_MS = 10_000;
 const REROUTED_SERVICE_CODE = 'City Services:General Request:Request for City Services';
 
-interface SubmissionHandlerOptions {
-  store: TicketStore;
-  getCallFault: (request: Request) => CityFaultName | null;
-  waitForRelease: () => Promise<unknown>;
-}
-
-export function createSubmissionHandler(options: SubmissionHandlerOptions): RequestHandler {
+export function createSubmissionHandler(
+  store: TicketStore,
+  { getCallFault, waitForRelease }: FaultContext,
+): RequestHandler {
   return async (request, response) => {
     const fields = request.body as ParsedUrlQuery;
-    const fault = options.getCallFault(request);
+    const fault = getCallFault(request);
 
     if (fault === 'refuse_key_403') {
       sendError(response, 403, 'Invalid or missing api_key');
@@ -31,9 +28,9 @@ export function createSubmissionHandler(options: SubmissionHandlerOptions): Requ
     }
 
     const photo = await fetchPhoto(String(fields.media_url));
-    const ticket = options.store.addTicket({ ...parseTicket(fields, fault), photo });
+    const ticket = store.addTicket({ ...parseTicket(fields, fault), photo });
 
-    if (fault === 'accept_then_hang') await options.waitForRelease();
+    if (fault === 'accept_then_hang') await waitForRelease();
     if (fault === 'accept_then_drop') request.socket.destroy();
     else if (fault === 'accept_then_500') sendError(response, 500, 'Internal server error');
     else if (fault === 'accept_then_html') sendFirewallPage(response);
@@ -41,7 +38,7 @@ export function createSubmissionHandler(options: SubmissionHandlerOptions): Requ
   };
 }
 
-function getRejection(fields: ParsedUrlQuery, fault: CityFaultName | null): string | null {
+function getRejection(fields: ParsedUrlQuery, fault: CallFault): string | null {
   if (fault === 'reject_400') return 'This request type is not available at this location.';
   if (fault === 'require_email' && !fields.email) return 'An e-mail address is required.';
 
@@ -63,7 +60,7 @@ function getRejection(fields: ParsedUrlQuery, fault: CityFaultName | null): stri
   return null;
 }
 
-function parseTicket(fields: ParsedUrlQuery, fault: CityFaultName | null): NewTicket {
+function parseTicket(fields: ParsedUrlQuery, fault: CallFault): NewTicket {
   const description = String(fields.description ?? '');
   return {
     id: null,

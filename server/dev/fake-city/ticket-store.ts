@@ -44,6 +44,7 @@ export interface TicketStore {
   closeTicket: (token: string, reason: ClosureReason) => Ticket;
   /** Returns the tickets, oldest first. */
   getTickets: () => Ticket[];
+  deleteTickets: () => void;
 }
 
 export function createTicketStore(getIdDelayMs: () => number): TicketStore {
@@ -101,6 +102,10 @@ export function createTicketStore(getIdDelayMs: () => number): TicketStore {
     getTickets() {
       assignDueIds();
       return [...tickets];
+    },
+
+    deleteTickets() {
+      tickets.length = 0;
     },
   };
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FakeCity } from '../../dev/fake-city/fake-city.js';
-import type { CityFaultName } from '../../dev/fake-city/faults.js';
+import type { CallFault } from '../../dev/fake-city/faults.js';
+import type { Ticket } from '../../dev/fake-city/ticket-store.js';
 import { type ReportRow, reports } from '../../src/db/schema/reports.js';
 import { runSync } from '../../src/jobs/sync-worker.js';
 import type { Report } from '../../src/modules/reports/report-schemas.js';
@@ -63,7 +64,7 @@ export async function updateReportRow(
 }
 
 /** Ends the report's current wait: its backoff, its claim or its reconcile window. */
-export function expireDeadline(server: TestServer, report: { id: string }) {
+export function expireDeadline(server: Pick<TestServer, 'db'>, report: { id: string }) {
   return updateReportRow(server, report, { dueAt: new Date(0) });
 }
 
@@ -72,16 +73,99 @@ export function syncCity(server: TestServer) {
 }
 
 /** Returns the tickets that were filed with the report's photo. */
-export function getTickets(fakeCity: FakeCity, { photoUrl }: { photoUrl: string }) {
-  return fakeCity.getTickets().filter(({ fields }) => fields.media_url === photoUrl);
-}
-
-/** Returns the POSTs that carried the report's photo, whether or not they created a ticket. */
-export function getPostCalls(fakeCity: FakeCity, { photoUrl }: { photoUrl: string }) {
-  return fakeCity.getCalls().filter(({ fields }) => fields.media_url === photoUrl);
+export function getReportTickets(fakeCity: FakeCity, { photoId }: { photoId: string }) {
+  return fakeCity.getTickets().filter(({ fields }) => String(fields.media_url).endsWith(photoId));
 }
 
 /** Applies each fault to one POST, in order. */
-export function queuePostFaults(fakeCity: FakeCity, ...faults: CityFaultName[]) {
+export function queuePostFaults(fakeCity: FakeCity, ...faults: CallFault[]) {
   fakeCity.setFaultSelector(({ method }) => (method === 'POST' ? faults.shift() : null));
+}
+
+interface ReportContext {
+  user: TestUser;
+  fakeCity: FakeCity;
+}
+
+export async function createFailedReport(
+  { user, fakeCity }: ReportContext,
+  fault: CallFault = 'reject_400',
+) {
+  queuePostFaults(fakeCity, fault);
+  return waitForReport(user, await submitReport(user), { status: 'failed' });
+}
+
+export async function createUnconfirmedReport(
+  { user, fakeCity }: ReportContext,
+  fault: CallFault,
+  fields: object = {},
+) {
+  queuePostFaults(fakeCity, fault);
+  return waitForReport(user, await submitReport(user, fields), { pendingReason: 'unconfirmed' });
+}
+
+/** Returns a report that waits for the city, which refuses connections until the fault is cleared. */
+export async function createQueuedReport({ user, fakeCity }: ReportContext) {
+  await fakeCity.setFault('refuse_connections');
+  return waitForReport(user, await submitReport(user), { pendingReason: 'city_unavailable' });
+}
+
+/** Returns a report whose ticket exists, and whose POST waits for `releaseHangingCalls`. */
+export async function createInFlightReport({ user, fakeCity }: ReportContext) {
+  queuePostFaults(fakeCity, 'accept_then_hang');
+  const report = await submitReport(user);
+  await waitUntil(() => getReportTickets(fakeCity, report).length > 0);
+  return report;
+}
+
+export function countDeliveryJobs({ db }: Pick<TestServer, 'db'>) {
+  return db.$count(sql`pgboss.job`, sql`name = 'deliver-report'`);
+}
+
+/** Waits until every delivery job has run and stored its outcome. */
+export async function waitForEmptyQueue(server: Pick<TestServer, 'db'>) {
+  await waitUntil(async () => (await countDeliveryJobs(server)) === 0);
+}
+
+/** Waits until every delivery job that is due has run. */
+export async function waitForIdleWorkers({ db }: TestServer) {
+  const isDue = sql`name = 'deliver-report' and start_after <= now()`;
+  await waitUntil(async () => (await db.$count(sql`pgboss.job`, isDue)) === 0);
+}
+
+/** Adds tickets of other residents. */
+export function addOtherTickets(
+  fakeCity: FakeCity,
+  ticketCount: number,
+  fields: Partial<Ticket> = {},
+) {
+  const { serviceCode, lat, lng } = REPORT_FIELDS;
+  return Array.from({ length: ticketCount }, () =>
+    fakeCity.addTicket({ serviceCode, lat, lng, ...fields }),
+  );
+}
+
+/** Repeats the report's POST, as Retry does. */
+export async function resubmitReport(
+  user: TestUser,
+  { id, photoUrl }: Report,
+  fields: object = {},
+): Promise<Report> {
+  const response = await postReport(user, { ...REPORT_FIELDS, id, photoUrl, ...fields }).expect(
+    201,
+  );
+  return response.body;
+}
+
+/** Starts the jobs that are waiting for a backoff or for the rate limit. */
+export async function startDelayedJobs({ dependencies }: TestServer) {
+  await dependencies.deliveryQueue.runTransaction(async (transaction) => {
+    await transaction.execute(
+      sql`update pgboss.job set start_after = now() where name = 'deliver-report'`,
+    );
+  });
+}
+
+export async function deleteWaitingJobs({ db }: TestServer) {
+  await db.execute(sql`delete from pgboss.job where name = 'deliver-report' and state <> 'active'`);
 }

@@ -15,6 +15,10 @@ import {
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 300_000;
 
+export function getBackoffMs(deferralCount: number): number {
+  return Math.min(INITIAL_BACKOFF_MS * 2 ** deferralCount, MAX_BACKOFF_MS);
+}
+
 /** Runs one delivery job, which sends at most one POST. Running it again sends none. */
 export async function deliverReport(dependencies: Dependencies, jobId: string): Promise<void> {
   const { db, cityRateLimiter, open311, logger } = dependencies;
@@ -54,9 +58,9 @@ async function storeOutcome(
       await markReportsUnconfirmed(dependencies, [hasThisJob]);
       break;
     case 'not_processed': {
-      const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** report.deferralCount, MAX_BACKOFF_MS);
+      const delayMs = Math.max(getBackoffMs(report.deferralCount), outcome.retryAfterMs);
       await deleteAttempt(db, jobId);
-      await requeueReport(dependencies, [hasThisJob], Math.max(backoffMs, outcome.retryAfterMs));
+      await requeueReport(dependencies, [hasThisJob], delayMs);
       break;
     }
     case 'rejected':

@@ -39,9 +39,13 @@ export async function createDeliveryQueue(db: Queryable, jobQueue: PgBoss): Prom
 
   async function sendJob(transaction: Queryable, delayMs = 0): ReturnType<EnqueueJob> {
     const jobId = randomUUID();
-    const options = { id: jobId, startAfter: delayMs / 1000, db: adaptConnection(transaction) };
-    await jobQueue.send({ name: QUEUE_NAME, options });
-    return { deliveryState: 'queued', jobId, dueAt: new Date(Date.now() + delayMs) };
+    const dueAt = new Date(Date.now() + delayMs);
+    const startAfter = delayMs > 0 ? dueAt : undefined;
+    await jobQueue.send({
+      name: QUEUE_NAME,
+      options: { id: jobId, startAfter, db: adaptConnection(transaction) },
+    });
+    return { deliveryState: 'queued', jobId, dueAt };
   }
 
   return {

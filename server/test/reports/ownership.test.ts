@@ -1,0 +1,82 @@
+import { describe, expect, it } from 'vitest';
+import { startReportFixture } from '../support/report-fixture.js';
+import {
+  createSubmission,
+  createSubmittedReport,
+  getReport,
+  postReport,
+  submitReport,
+} from '../support/reports.js';
+import { createUser } from '../support/users.js';
+
+const { server, user } = await startReportFixture({ rateLimits: { reportsPerUser: 1 } });
+const otherUser = await createUser(server);
+
+describe("another user's report", () => {
+  it.each([
+    ['a read', (report) => otherUser.api.get(`/requests/${report.id}`)],
+    ['a token lookup', (report) => otherUser.api.get(`/tokens/${report.cityToken}`)],
+    ['a refresh', (report) => otherUser.api.post('/requests/refresh').send({ id: report.id })],
+  ])('is not found by %s', async (_name, sendRequest) => {
+    const report = await createSubmittedReport(user);
+
+    const response = await sendRequest(report);
+
+    expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
+  });
+
+  it.each([
+    ['get', '/requests', { items: [] }],
+    ['post', '/requests/refresh', { items: [] }],
+    ['get', '/requests/summary', { counts: { all: 0 } }],
+  ])('is absent from %s %s', async (method, path, expected) => {
+    await createSubmittedReport(user);
+
+    const response = await otherUser.api[method](path);
+
+    expect(response.body).toMatchObject(expected);
+  });
+
+  it('is unchanged by a deletion', async () => {
+    const report = await createSubmittedReport(user);
+
+    await otherUser.api.delete(`/requests/${report.id}`).expect(204);
+
+    expect(await getReport(user, report)).toEqual(report);
+  });
+
+  it('makes a submission with its id a conflict', async () => {
+    const { id } = await createSubmittedReport(user);
+
+    const response = await postReport(otherUser, await createSubmission(otherUser, { id }));
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'report_id_conflict' } });
+  });
+});
+
+it("refuses to attach another user's photo", async () => {
+  const submission = await createSubmission(user);
+
+  const response = await postReport(otherUser, submission);
+
+  expect(response).toMatchObject({ status: 422, body: { code: 'photo_not_found' } });
+});
+
+describe('the daily report limit', () => {
+  it('refuses a further report with Retry-After', async () => {
+    await createSubmittedReport(user);
+
+    const response = await postReport(user, await createSubmission(user));
+
+    expect(response.status).toBe(429);
+    expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+  });
+
+  it('does not count a repeated id', async () => {
+    const report = await createSubmittedReport(user);
+
+    const repeatedReport = await submitReport(user, { id: report.id });
+
+    expect(repeatedReport).toEqual(report);
+  });
+});
