@@ -4,8 +4,6 @@ import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import { concurrently } from 'concurrently';
 
-const KILL_TIMEOUT_MS = 10_000;
-
 const { PORT = '4000', CONSOLE_PORT = '4010', PREVIEW_PORT = '8081' } = process.env;
 
 function exitWithFix(cause: string, fix: string): never {
@@ -52,20 +50,11 @@ async function runServerAndExpo(): Promise<void> {
       { command: 'npm run --silent dev', cwd: 'server' },
       {
         command: `expo start dev --go --offline --port ${PREVIEW_PORT}`,
-        env: {
-          EXPO_NO_TELEMETRY: '1',
-          EXPO_PUBLIC_DEV_API_PORT: PORT,
-          EXPO_PUBLIC_DEV_CONSOLE_PORT: CONSOLE_PORT,
-        },
+        env: { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_API_PORT: PORT },
       },
     ],
     // With `raw`, Expo inherits the terminal, without which it prints no QR code.
-    {
-      raw: true,
-      killOthersOn: ['success', 'failure'],
-      killTimeout: KILL_TIMEOUT_MS,
-      successCondition: 'first',
-    },
+    { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
   );
   await result.catch(() => {
     process.exitCode = 1;
