@@ -7,7 +7,6 @@ import { getStreetIndexPath, readStreetIndex } from '../src/modules/geocoding/st
 import { startServer } from '../src/server.js';
 import { createDevConfig, devOptionsSchema } from './config.js';
 import { createConsoleApp } from './console/console-app.js';
-import { createStreetRouter } from './console/street-routes.js';
 import { createDatabase, dropDatabase } from './database/databases.js';
 import { startFakeCity } from './fake-city/fake-city.js';
 import { startFakeVision } from './fake-vision.js';
@@ -17,6 +16,7 @@ import { RAISED_RATE_LIMITS } from './raised-rate-limits.js';
 import { SEED_EMAIL, seedDatabase } from './seed/seed-database.js';
 import { seedFakeCity } from './seed/seed-fake-city.js';
 import { createStreetGrid } from './street-grid.js';
+import { createStreetRouter } from './street-routes.js';
 
 await runCommand(async () => {
   const options = parseEnvironment(devOptionsSchema, process.env);
@@ -43,14 +43,13 @@ await runCommand(async () => {
     logger: createLogger().child({}, { level: 'warn' }),
     streetIndex,
     rateLimits: RAISED_RATE_LIMITS,
-    // A phone cannot reach the console, so the API's port also serves the fake map's streets.
     middleware: [...createPreviewAccessMiddleware(previewPort), createStreetRouter(streetIndex)],
   });
   await seedDatabase(dependencies);
   await seedFakeCity(dependencies, fakeCity);
 
   // The console listens last, so a response from it means that everything is ready.
-  const consoleApp = createConsoleApp({ inbox, fakeCity, fakeVision, streetIndex, previewPort });
+  const consoleApp = createConsoleApp({ inbox, fakeCity, fakeVision, previewPort });
   await once(consoleApp.listen(options.CONSOLE_PORT, '127.0.0.1'), 'listening');
 
   console.log(`

@@ -3,14 +3,12 @@ import path from 'node:path';
 import express, { type Express } from 'express';
 import { createErrorHandler, rejectUnknownRoute } from '../../src/http/error-handler.js';
 import { createLogger } from '../../src/logger.js';
-import type { StreetIndex } from '../../src/modules/geocoding/street-index.js';
 import type { FakeCity } from '../fake-city/fake-city.js';
 import type { FakeVision } from '../fake-vision.js';
 import type { Inbox } from '../inbox.js';
 import { createPreviewAccessMiddleware } from '../preview-access.js';
 import { CITY_FAULT_LABELS, MODEL_FAULT_LABELS } from './fault-labels.js';
 import { createFaultRouter } from './fault-routes.js';
-import { createStreetRouter } from './street-routes.js';
 import { createTicketRouter } from './ticket-routes.js';
 
 const require = createRequire(import.meta.url);
@@ -20,13 +18,12 @@ interface ConsoleOptions {
   inbox: Inbox;
   fakeCity: FakeCity;
   fakeVision: FakeVision;
-  streetIndex: StreetIndex;
   previewPort: number;
 }
 
 /** The console shows sign-in codes without authentication, so it must listen on loopback only. */
 export function createConsoleApp(options: ConsoleOptions): Express {
-  const { inbox, fakeCity, fakeVision, streetIndex, previewPort } = options;
+  const { inbox, fakeCity, fakeVision, previewPort } = options;
   const app = express();
   app.use(createPreviewAccessMiddleware(previewPort), express.json());
 
@@ -41,7 +38,6 @@ export function createConsoleApp(options: ConsoleOptions): Express {
   });
   app.use(createTicketRouter(fakeCity));
   app.use(createFaultRouter(fakeCity, fakeVision));
-  app.use(createStreetRouter(streetIndex));
 
   app.use(express.static(path.join(import.meta.dirname, 'public')));
   app.use('/assets', express.static(path.join(import.meta.dirname, '../../../assets')));

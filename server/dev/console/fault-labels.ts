@@ -18,6 +18,7 @@ export const CITY_FAULT_LABELS: Record<CityFaultName, string> = {
   pending_token_404: 'Answers 404 for a pending token',
   changed_service_code: 'Changes the service code',
   changed_whitespace: 'Changes the description’s whitespace',
+  ignored_page_size: 'Lists only 50 tickets a page',
 };
 
 export const MODEL_FAULT_LABELS: Record<ModelFault, string> = {

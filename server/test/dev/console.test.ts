@@ -5,22 +5,13 @@ import { startFakeCity } from '../../dev/fake-city/fake-city.js';
 import { CLOSURE_NOTES } from '../../dev/fake-city/ticket-store.js';
 import { startFakeVision } from '../../dev/fake-vision.js';
 import { startInbox } from '../../dev/inbox.js';
-import { createStreetGrid } from '../../dev/street-grid.js';
 
 const NEW_TICKET = { serviceCode: 'input:Graffiti', lat: 37.7604, lng: -122.4216 };
 
 const inbox = await startInbox();
 const fakeCity = await startFakeCity();
 const fakeVision = await startFakeVision();
-const api = supertest(
-  createConsoleApp({
-    inbox,
-    fakeCity,
-    fakeVision,
-    streetIndex: createStreetGrid(),
-    previewPort: 9000,
-  }),
-);
+const api = supertest(createConsoleApp({ inbox, fakeCity, fakeVision, previewPort: 9000 }));
 afterAll(() => Promise.all([inbox.stop(), fakeCity.close(), fakeVision.close()]));
 
 describe('tickets', () => {
@@ -77,14 +68,6 @@ describe('faults', () => {
 
     expect(body.fields.city).toContain('reject_400');
   });
-});
-
-it('returns a street that crosses the bounds with no point inside them', async () => {
-  const bounds = { minLat: 37.7608, maxLat: 37.7609, minLng: -122.4218, maxLng: -122.4212 };
-
-  const { body } = await api.get('/api/streets').query(bounds);
-
-  expect(body.items).toMatchObject([{ name: 'Valencia St' }]);
 });
 
 it.each([

@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { parseInput } from '../../src/http/route-handler.js';
-import { coordinatesQuerySchema } from '../../src/http/schemas.js';
-import type { Position, StreetIndex } from '../../src/modules/geocoding/street-index.js';
+import { parseInput } from '../src/http/route-handler.js';
+import { coordinatesQuerySchema } from '../src/http/schemas.js';
+import type { Position, StreetIndex } from '../src/modules/geocoding/street-index.js';
 
 const boundsSchema = z.object({
   minLat: coordinatesQuerySchema.shape.lat,
