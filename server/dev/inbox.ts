@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { listenOnLoopback } from './loopback.js';
 
 export interface InboxMessage {
   to: string;
@@ -49,11 +48,11 @@ export async function startInbox(onMessage?: (message: InboxMessage) => void): P
       }, callback);
     },
   });
-  const socketServer = smtpServer.listen(0, '127.0.0.1');
-  await once(socketServer, 'listening');
+  // A client that is killed during a session would otherwise crash this process.
+  smtpServer.on('error', (error) => console.error(`SMTP connection failed: ${error.message}`));
 
   return {
-    url: `smtp://127.0.0.1:${(socketServer.address() as AddressInfo).port}`,
+    url: await listenOnLoopback(smtpServer.server, 'smtp'),
     getMessages: () => messages.toReversed(),
     stop: () => new Promise((resolve) => smtpServer.close(() => resolve())),
   };

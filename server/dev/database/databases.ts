@@ -21,8 +21,12 @@ export async function createDatabase(name: string): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
+  const postgresUrl = await findPostgresUrl();
+  // WITH (FORCE) fails for a role that is not a superuser while autovacuum runs in the database.
   await runQuery(
-    await findPostgresUrl(),
-    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
+    postgresUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(name)} and usename = current_user`,
   );
+  await runQuery(postgresUrl, `drop database if exists ${pg.escapeIdentifier(name)}`);
 }

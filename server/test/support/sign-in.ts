@@ -3,7 +3,7 @@ import type { TestServer } from './test-server.js';
 type SignInServer = Pick<TestServer, 'api' | 'environment'>;
 
 export function getLatestMessage(server: SignInServer) {
-  return server.environment.inbox.getMessages()[0];
+  return server.environment.inbox.getMessages()[0]!;
 }
 
 export function postCodeRequest(server: SignInServer, email: string) {

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import supertest from 'supertest';
+import { listenOnLoopback } from '../../dev/loopback.js';
 import { RAISED_RATE_LIMITS } from '../../dev/raised-rate-limits.js';
 import { createStreetGrid } from '../../dev/street-grid.js';
 import { parseConfig } from '../../src/config.js';
@@ -23,9 +22,8 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** Starts the production server in this process, on an ephemeral loopback port. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const environment = options.environment ?? (await createTestEnvironment());
-  const httpServer = createServer().listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const httpServer = createServer();
+  const url = await listenOnLoopback(httpServer);
   const logLines: string[] = [];
 
   const { dependencies, stop } = await startServer({
