@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const { assertReleaseEnvironment } = require('./plugins/release-environment');
+
+assertReleaseEnvironment(process.env);
+
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: require.resolve('./global.css'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
