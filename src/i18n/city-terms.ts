@@ -1,0 +1,16 @@
+import type { Language } from '@/domain/api-types';
+import { getCurrentLanguage } from '@/i18n';
+
+type TermTranslations = Record<Exclude<Language, 'en'>, string>;
+
+const TRANSLATIONS = new Map<string, TermTranslations>();
+
+/**
+ * Translates text that the city publishes in English only: a category, an attribute, or a contact's
+ * role. Unknown text stays in English.
+ */
+export function translateCityTerm(englishTerm: string): string {
+  const language = getCurrentLanguage();
+  if (language === 'en') return englishTerm;
+  return TRANSLATIONS.get(englishTerm.toLowerCase())?.[language] ?? englishTerm;
+}

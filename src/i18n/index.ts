@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import type { Language } from '@/domain/api-types';
+import { getDeviceLanguage } from '@/i18n/languages';
+import { en } from '@/i18n/locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: {
+    en: { translation: en },
+  },
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export function getCurrentLanguage(): Language {
+  return i18n.language as Language;
+}

@@ -1,0 +1,3 @@
+import type { en } from '@/i18n/locales/en';
+
+export type Translation = typeof en;

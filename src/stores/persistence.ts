@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, type PersistOptions, type StateStorage } from 'zustand/middleware';
+
+import { useDeviceStore } from '@/stores/deviceStore';
+
+const storage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  setItem: (key, value) =>
+    AsyncStorage.setItem(key, value).then(
+      () => useDeviceStore.setState({ hasStorageError: false }),
+      () => useDeviceStore.setState({ hasStorageError: true }),
+    ),
+};
+
+/** A store that raises `version` must add `migrate`, or zustand discards the stored state. */
+export function createPersistOptions<State, Persisted = State>(
+  name: string,
+  version: number,
+): PersistOptions<State, Persisted> {
+  return {
+    name: `fogline.${name}`,
+    version,
+    storage: createJSONStorage(() => storage),
+    skipHydration: true,
+  };
+}
