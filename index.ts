@@ -1,0 +1,6 @@
+import './global.css';
+
+import { nativeAdapters } from '@/adapters/native';
+import { registerApp } from '@/register-app';
+
+registerApp(nativeAdapters);

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { ReportPhoto } from '@/components/reports/ReportPhoto';
+import { StatusChip } from '@/components/reports/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { getDisplayStatus } from '@/domain/report-progress';
+import type { ReportView } from '@/domain/report-view';
+import { joinDetails } from '@/domain/text';
+import { useReportTitle } from '@/hooks/useServiceTypes';
+import { formatDateTime } from '@/i18n/format-date';
+
+export function ReportCard({ report }: { report: ReportView }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = useReportTitle(report);
+  const status = getDisplayStatus(report);
+  const details = joinDetails([report.address?.address, formatDateTime(report.createdAt)]);
+
+  function openReport(): void {
+    if (status === 'draft') navigation.navigate('Review', { draftIds: [report.id] });
+    else navigation.navigate('ReportDetail', { reportId: report.id });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, details, t(`status.${status}`)].join(', ')}
+      className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2.5 active:opacity-70"
+      onPress={openReport}
+    >
+      <View className="h-[78px] w-[78px] overflow-hidden rounded-thumbnail bg-surfaceRaised">
+        <ReportPhoto reportId={report.id} photo={report.photo} size="thumbnail" />
+      </View>
+      <View className="flex-1">
+        <Text variant="callout">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {details}
+        </Text>
+        <View className="mt-1.5 flex-row">
+          <StatusChip status={status} />
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoPage } from '@/components/reports/PhotoPage';
+import { AnalysisNotice } from '@/components/review/AnalysisNotice';
+import { AnonymousSection } from '@/components/review/AnonymousSection';
+import { CategorySection } from '@/components/review/CategorySection';
+import { DescriptionSection } from '@/components/review/DescriptionSection';
+import { LocationCard } from '@/components/review/LocationCard';
+import { LocationNotice } from '@/components/review/LocationNotice';
+import { NearbyRequests } from '@/components/review/NearbyRequests';
+import { PhotoNotices } from '@/components/review/PhotoNotices';
+import { SubmitFooter } from '@/components/review/SubmitFooter';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Trash, X } from '@/components/ui/icons';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
+import { isAnalysisInProgress } from '@/domain/draft-analysis';
+import type { UnsentReport } from '@/domain/unsent-report';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+
+interface DraftEditorProps {
+  draft: UnsentReport;
+  /** Such as "2 of 5"; null for a single draft. */
+  progressLabel: string | null;
+  /** Its Submit button then appears under the finger that submitted the previous draft. */
+  followsAnotherDraft: boolean;
+  onSubmit: () => void;
+  onDiscard: () => void;
+}
+
+export function DraftEditor({
+  draft,
+  progressLabel,
+  followsAnotherDraft,
+  onSubmit,
+  onDiscard,
+}: DraftEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSubmitLocked = useDoubleTapGuard(followsAnotherDraft);
+  const [isDraggingPin, setIsDraggingPin] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function adjustLocation(): void {
+    navigation.navigate('AdjustLocation', { draftId: draft.id });
+  }
+
+  return (
+    <PhotoPage
+      reportId={draft.id}
+      photo={draft}
+      photoLabel={
+        isAnalysisInProgress(draft) && <OverlayLabel label={t('review.analyzing')} isLoading />
+      }
+      leadingAction={{ label: t('review.close'), icon: X, onPress: () => navigation.goBack() }}
+      toolbarLabel={progressLabel && <OverlayLabel label={progressLabel} />}
+      trailingAction={{
+        label: t('review.discard'),
+        icon: Trash,
+        onPress: () => setIsConfirmingDiscard(true),
+      }}
+      scrollEnabled={!isDraggingPin}
+      footer={<SubmitFooter draft={draft} isLocked={isSubmitLocked} onSubmit={onSubmit} />}
+    >
+      <PhotoNotices draft={draft} />
+      <LocationCard draft={draft} onAdjust={adjustLocation} onDraggingChange={setIsDraggingPin} />
+      <LocationNotice draft={draft} onAdjust={adjustLocation} />
+      <AnalysisNotice draft={draft} />
+      <CategorySection draft={draft} />
+      <NearbyRequests draft={draft} />
+      <DescriptionSection draft={draft} />
+      <AnonymousSection draft={draft} />
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        title={t('review.discardTitle')}
+        message={t('review.discardMessage')}
+        confirmLabel={t('review.discardConfirm')}
+        onConfirm={onDiscard}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </PhotoPage>
+  );
+}

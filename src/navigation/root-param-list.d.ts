@@ -1,0 +1,7 @@
+import type { RootStackParamList } from '@/navigation/types';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
