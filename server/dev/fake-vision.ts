@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import express from 'express';
 import { z } from 'zod';
 import { type Language, languageSchema } from '../src/http/schemas.js';
@@ -7,6 +7,7 @@ import type { ModelAnswer } from '../src/modules/analysis/model-answer.js';
 import { createUserPrompt } from '../src/modules/analysis/prompts.js';
 import { createSceneMatcher } from './fake-vision-matcher.js';
 import type { Scene } from './fake-vision-scenes.js';
+import { listenOnLoopback } from './loopback.js';
 
 export const MODEL_FAULTS = [
   'delay_30s',
@@ -76,7 +77,7 @@ export async function startFakeVision(): Promise<FakeVision> {
   let fault: ModelFault | null = null;
   let pendingCallCount = 0;
 
-  const server = express()
+  const app = express()
     .use(express.json({ limit: '5mb' }))
     .use((_request, response, next) => {
       const timer = setTimeout(next, getBehavior(fault).delayMs);
@@ -98,12 +99,11 @@ export async function startFakeVision(): Promise<FakeVision> {
         ...answerOverrides,
       };
       response.json(createChatCompletion(JSON.stringify(answer)));
-    })
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
+    });
+  const server = createServer(app);
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: await listenOnLoopback(server),
     getFault: () => fault,
     setFault(nextFault) {
       fault = nextFault;

@@ -10,7 +10,7 @@ import {
 import type { z } from 'zod';
 import type { Config } from '../config.js';
 
-// The app gives up after 20 s, so the server answers just before that.
+// Below the app's 20 s timeout, so that the app receives a response.
 const DEFAULT_TIMEOUT_MS = 19_000;
 
 interface VisionRequest {

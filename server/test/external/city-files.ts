@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import { getExternalDataPath } from '../support/external-data.js';
 
-export type Row = Record<string, string>;
+type Row = Record<string, string>;
 
 export function readCityCsv(fileName: string) {
   const bytes = readFileSync(getExternalDataPath('city', fileName));

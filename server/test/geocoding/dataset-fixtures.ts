@@ -1,4 +1,4 @@
-export const STREET_ROW = {
+const STREET_ROW = {
   streetname: 'VALENCIA ST',
   layer: 'STREETS',
   active: 'true',

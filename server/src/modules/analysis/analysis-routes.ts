@@ -8,7 +8,7 @@ import { listServiceTypes } from '../service-types/service-type-repository.js';
 import { analysisSchema, FAILED_ANALYSIS } from './analysis-schemas.js';
 import { analyzePhoto } from './analyze-photo.js';
 
-/** Aborts when the client disconnects, so that nobody pays for an answer that is never read. */
+/** Aborts when the client disconnects, which cancels a model call that has no recipient. */
 function createDisconnectSignal(response: Response): AbortSignal {
   const controller = new AbortController();
   finished(response, () => controller.abort());

@@ -5,7 +5,7 @@ import type { AddressRange } from './street-index.js';
 const CORNER_SETBACK_METERS = 12;
 const CURB_OFFSET_METERS = 6;
 
-export interface HouseLocation {
+interface HouseLocation {
   centerline: Centerline;
   position: LinearPosition;
   /** The distance from the requested number to the nearest number of the range; 0 if it is in it. */

@@ -1,5 +1,5 @@
 import { type Centerline, getPlanarPoint } from '../centerline.js';
-import { type PlanarPoint, toCoordinates } from '../coordinates.js';
+import { getVectorLength, type PlanarPoint, toCoordinates } from '../coordinates.js';
 import type { AddressMatch } from '../geocoding-schemas.js';
 import { locateHouseNumber } from '../house-numbers.js';
 import { getMatchCost, joinTokens, PARTIAL_WORD_COST } from './name-match.js';
@@ -89,6 +89,7 @@ function getCentralPoint(centerlines: Centerline[]): PlanarPoint {
   });
   const centroidX = midpoints.reduce((sum, { x }) => sum + x, 0) / midpoints.length;
   const centroidY = midpoints.reduce((sum, { y }) => sum + y, 0) / midpoints.length;
-  const getDistance = ({ x, y }: PlanarPoint): number => Math.hypot(x - centroidX, y - centroidY);
+  const getDistance = ({ x, y }: PlanarPoint): number =>
+    getVectorLength(x - centroidX, y - centroidY);
   return midpoints.reduce((a, b) => (getDistance(b) < getDistance(a) ? b : a));
 }
