@@ -3,7 +3,6 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import {
   createInFlightReport,
   createSubmission,
-  createSubmittedReport,
   expireDeadline,
   getReport,
   getReportTickets,

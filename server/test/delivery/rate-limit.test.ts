@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { expect, it } from 'vitest';
 import { rateLimitCounters } from '../../src/db/schema/rate-limits.js';
+import { reports } from '../../src/db/schema/reports.js';
 import { createCityRateLimiter } from '../../src/modules/city/city-rate-limiter.js';
 import { startReportFixture } from '../support/report-fixture.js';
 import {
@@ -9,6 +10,7 @@ import {
   submitReport,
   syncCity,
   updateReportRow,
+  waitForIdleWorkers,
   waitForReport,
 } from '../support/reports.js';
 
@@ -65,6 +67,16 @@ it('delivers a deferred report in the next minute', async () => {
 
   await waitForReport(user, report, { status: 'submitted' });
   expect(fakeCity.getTickets()).toHaveLength(1);
+});
+
+it('does not increase the backoff of a report that waits for the limit', async () => {
+  await requestPermits(CALLS_PER_MINUTE);
+  await waitForReport(user, await submitReport(user), { pendingReason: 'city_unavailable' });
+
+  await startDelayedJobs(server);
+  await waitForIdleWorkers(server);
+
+  expect(await server.db.select().from(reports)).toMatchObject([{ deferralCount: 1 }]);
 });
 
 it('uses the last direct read for the least recently refreshed report', async () => {

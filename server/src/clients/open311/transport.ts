@@ -1,4 +1,4 @@
-import { Open311Error } from './open311-error.js';
+import { runWithTimeout } from './run-with-timeout.js';
 
 const DEFAULT_RETRY_AFTER_MS = 5_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
@@ -13,27 +13,19 @@ export interface CityResponse {
 }
 
 /** Sends one HTTP request. `timeoutMs` covers the connection, the headers and the body. */
-export async function fetchCityResponse(
+export function fetchCityResponse(
   url: string,
   init: RequestInit,
   timeoutMs: number,
 ): Promise<CityResponse> {
-  // Node 20 can garbage-collect an AbortSignal.timeout() that only AbortSignal.any() references.
-  const timeout = new AbortController();
-  const timer = setTimeout(() => {
-    timeout.abort(new Open311Error('timeout', `The call exceeded timeoutMs ${timeoutMs}`));
-  }, timeoutMs);
-  const signal = init.signal ? AbortSignal.any([init.signal, timeout.signal]) : timeout.signal;
-
-  try {
+  return runWithTimeout(timeoutMs, async (timeoutSignal) => {
+    const signal = init.signal ? AbortSignal.any([init.signal, timeoutSignal]) : timeoutSignal;
     const response = await fetch(url, { ...init, signal });
     const text = await response.text();
     const retryAfterMs =
       response.status === 429 ? parseRetryAfterMs(response.headers.get('Retry-After') ?? '') : 0;
     return { status: response.status, text, json: parseJson(text), retryAfterMs };
-  } finally {
-    clearTimeout(timer);
-  }
+  });
 }
 
 function parseRetryAfterMs(header: string): number {

@@ -75,6 +75,7 @@ export const reports = pgTable(
      * ('unconfirmed'). Null in the other states.
      */
     dueAt: timestamp(TIMESTAMP_OPTIONS),
+    /** The backoff exponent: at least 1 after any delay, and 1 more for each unprocessed POST. */
     deferralCount: integer().notNull().default(0),
     unconfirmedAttemptCount: integer().notNull().default(0),
     errorCode: deliveryErrorCodeEnum(),

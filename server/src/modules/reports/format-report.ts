@@ -1,5 +1,5 @@
 import { getPhotoUrl } from '../photos/photo-service.js';
-import type { StoredReport } from './report-repository.js';
+import type { StoredReport } from './report-json.js';
 import type { Report } from './report-schemas.js';
 
 const STATUS_BY_DELIVERY_STATE: Record<StoredReport['deliveryState'], Report['status']> = {
@@ -16,16 +16,11 @@ function getPendingReason({ deliveryState, deferralCount }: StoredReport): Repor
   return isPending && deferralCount > 0 ? 'city_unavailable' : null;
 }
 
+/** Extends `report` in place, because copying its fields takes as long as reading them. */
 export function formatReport(report: StoredReport, publicUrl: string): Report {
-  return {
-    ...report,
+  return Object.assign(report, {
     status: STATUS_BY_DELIVERY_STATE[report.deliveryState],
     pendingReason: getPendingReason(report),
     photoUrl: getPhotoUrl(publicUrl, report.photoId),
-    statusEvents: report.statusEvents.map((event) => ({
-      ...event,
-      reportId: report.id,
-      at: new Date(event.at),
-    })),
-  };
+  });
 }

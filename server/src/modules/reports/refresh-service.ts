@@ -1,5 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
+import { runWithTimeout } from '../../clients/open311/run-with-timeout.js';
 import { type ReportRow, reports } from '../../db/schema/reports.js';
 import type { Dependencies } from '../../dependencies.js';
 import { applyCityRequests } from './sync/apply-city-requests.js';
@@ -9,6 +10,8 @@ const DIRECT_READ_TIMEOUT_MS = 4000;
 
 /** The minimum time between two direct reads of a report, by the column that records them. */
 const READ_INTERVAL_MINUTES = { lastRefreshedAt: 5, lastTokenLookupAt: 2 };
+
+type ReadTimeColumn = keyof typeof READ_INTERVAL_MINUTES;
 
 type TicketReader = (
   dependencies: Dependencies,
@@ -30,37 +33,51 @@ export function lookUpToken(dependencies: Dependencies, reportId: string): Promi
 async function readDueTickets(
   dependencies: Dependencies,
   reportIds: string[],
-  column: keyof typeof READ_INTERVAL_MINUTES,
+  column: ReadTimeColumn,
   readTicket: TicketReader,
 ): Promise<void> {
-  const { db, cityRateLimiter, logger } = dependencies;
-  const signal = AbortSignal.timeout(DIRECT_READ_TIMEOUT_MS);
+  const claimedReports = await claimDueReports(dependencies, reportIds, column);
+  const reads = claimedReports.map(async (report) => {
+    try {
+      await runWithTimeout(DIRECT_READ_TIMEOUT_MS, (signal) =>
+        readTicket(dependencies, report, signal),
+      );
+    } catch (error) {
+      dependencies.logger.warn({ err: error, reportId: report.id }, 'Direct city read failed');
+    }
+  });
+  await Promise.all(reads);
+}
+
+/** Takes a permit for each due report and records its read time, until a permit is denied. */
+async function claimDueReports(
+  { db, cityRateLimiter }: Dependencies,
+  reportIds: string[],
+  column: ReadTimeColumn,
+): Promise<ReportRow[]> {
   const dueBefore = subMinutes(new Date(), READ_INTERVAL_MINUTES[column]);
-  const reads: Promise<unknown>[] = [];
+  const isDue = and(
+    eq(reports.deliveryState, 'submitted'),
+    or(isNull(reports[column]), lte(reports[column], dueBefore)),
+  );
+  const dueRows = await db
+    .select({ id: reports.id })
+    .from(reports)
+    .where(and(inArray(reports.id, reportIds), isDue));
+  const dueIds = new Set(dueRows.map(({ id }) => id));
+  const claimedReports: ReportRow[] = [];
 
-  for (const reportId of reportIds) {
-    const isDue = and(
-      eq(reports.id, reportId),
-      eq(reports.deliveryState, 'submitted'),
-      or(isNull(reports[column]), lte(reports[column], dueBefore)),
-    );
-    if ((await db.$count(reports, isDue)) === 0) continue;
+  for (const reportId of reportIds.filter((id) => dueIds.has(id))) {
     if (!(await cityRateLimiter.requestPermit('directRead')).isGranted) break;
-
     // Only one of several concurrent requests gets the row.
-    const [report] = await db
+    const rows = await db
       .update(reports)
       .set({ [column]: new Date() })
-      .where(isDue)
+      .where(and(eq(reports.id, reportId), isDue))
       .returning();
-    if (!report) continue;
-    reads.push(
-      readTicket(dependencies, report, signal).catch((error: unknown) => {
-        logger.warn({ err: error, reportId }, 'Direct read of the city failed');
-      }),
-    );
+    claimedReports.push(...rows);
   }
-  await Promise.all(reads);
+  return claimedReports;
 }
 
 async function readTicketId(

@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 /** The sort key of the last report on the previous page. */
 export interface ReportCursor {
-  createdAt: Date;
+  createdAt: Date | string;
   id: string;
 }
 
 const cursorPartsSchema = z.tuple([z.string().regex(/^\d{1,13}$/), z.uuid()]);
 
 export function encodeReportCursor({ createdAt, id }: ReportCursor): string {
-  return `${createdAt.getTime()}_${id}`;
+  return `${new Date(createdAt).getTime()}_${id}`;
 }
 
 export const reportCursorSchema = z.string().transform((cursor, context): ReportCursor => {

@@ -1,59 +1,9 @@
 import { and, desc, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable } from '../../db/database.js';
-import { type ReportRow, reports, statusEvents } from '../../db/schema/reports.js';
+import { reports } from '../../db/schema/reports.js';
 import type { ReportCursor } from './report-cursor.js';
-import type { ReportFilter, StatusEvent } from './report-schemas.js';
-
-type StatusEventJson = Omit<StatusEvent, 'reportId' | 'at'> & { at: string };
-
-const REPORT_COLUMNS = {
-  id: reports.id,
-  userId: reports.userId,
-  photoId: reports.photoId,
-  serviceCode: reports.serviceCode,
-  serviceName: reports.serviceName,
-  description: reports.description,
-  englishDescription: reports.englishDescription,
-  aiDescription: reports.aiDescription,
-  aiConfidence: reports.aiConfidence,
-  attributes: reports.attributes,
-  lat: reports.lat,
-  lng: reports.lng,
-  address: reports.address,
-  neighborhood: reports.neighborhood,
-  district: reports.district,
-  anonymous: reports.anonymous,
-  previousCityRequestId: reports.previousCityRequestId,
-  capturedAt: reports.capturedAt,
-  createdAt: reports.createdAt,
-  deliveryState: reports.deliveryState,
-  deferralCount: reports.deferralCount,
-  errorCode: reports.errorCode,
-  errorMessage: reports.errorMessage,
-  submittedAt: reports.submittedAt,
-  cityRequestId: reports.cityRequestId,
-  cityToken: reports.cityToken,
-  cityStatus: reports.cityStatus,
-  statusNote: reports.statusNote,
-  closureReason: reports.closureReason,
-  lastSyncedAt: reports.lastSyncedAt,
-};
-
-const REPORT_SELECTION = {
-  ...REPORT_COLUMNS,
-  statusEvents: sql<StatusEventJson[]>`(
-    select coalesce(json_agg(json_build_object(
-      'id', id, 'cityStatus', city_status, 'statusNote', status_note,
-      'closureReason', closure_reason, 'at', at
-    ) order by sequence_number), '[]')
-    from ${statusEvents} where report_id = ${reports}.id
-  )`,
-};
-
-/** The columns of a report that its owner sees, with its status events. */
-export type StoredReport = Pick<ReportRow, keyof typeof REPORT_COLUMNS> & {
-  statusEvents: StatusEventJson[];
-};
+import { REPORT_JSON, type StoredReport } from './report-json.js';
+import type { ReportFilter } from './report-schemas.js';
 
 const FILTER_CONDITIONS: Record<ReportFilter, SQL> = {
   all: sql`true`,
@@ -65,14 +15,14 @@ const FILTER_CONDITIONS: Record<ReportFilter, SQL> = {
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 interface PageQuery {
-  execute(placeholders: Record<string, unknown>): Promise<StoredReport[]>;
+  execute(placeholders: Record<string, unknown>): Promise<{ report: StoredReport }[]>;
 }
 
 function definePageQuery(filter: ReportFilter): (db: Queryable) => PageQuery {
   const cursor = sql`(${sql.placeholder('createdAt')}::timestamptz, ${sql.placeholder('id')}::uuid)`;
   return definePreparedQuery((db) =>
     db
-      .select(REPORT_SELECTION)
+      .select({ report: REPORT_JSON })
       .from(reports)
       .where(
         and(
@@ -101,13 +51,14 @@ export interface ReportListQuery {
 }
 
 /** Lists a user's reports, newest first. */
-export function listStoredReports(
+export async function listStoredReports(
   db: Queryable,
   userId: string,
   { filter, cursor, limit }: ReportListQuery,
 ): Promise<StoredReport[]> {
   const sortKey = cursor ?? { createdAt: 'infinity', id: MAX_UUID };
-  return PAGE_QUERIES[filter](db).execute({ userId, limit, ...sortKey });
+  const rows = await PAGE_QUERIES[filter](db).execute({ userId, limit, ...sortKey });
+  return rows.map(({ report }) => report);
 }
 
 export type ReportSelector = { id: string | string[] } | { token: string };
@@ -121,11 +72,12 @@ export async function findStoredReports(
     'token' in selector
       ? eq(reports.cityToken, selector.token)
       : inArray(reports.id, [selector.id].flat());
-  return db
-    .select(REPORT_SELECTION)
+  const rows = await db
+    .select({ report: REPORT_JSON })
     .from(reports)
     .where(and(eq(reports.userId, userId), condition))
     .orderBy(desc(reports.createdAt), desc(reports.id));
+  return rows.map(({ report }) => report);
 }
 
 /** Lists a user's open reports, least recently refreshed first. */

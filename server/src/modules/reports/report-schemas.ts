@@ -49,6 +49,7 @@ export const reportSubmissionSchema = z
   .meta({ id: 'ReportSubmission' });
 
 const storedIdSchema = z.string().meta({ format: 'uuid' });
+const storedTimeSchema = z.string().meta({ format: 'date-time' });
 
 const cityStatusFields = {
   cityStatus: z.enum(cityStatusEnum.enumValues).meta({ id: 'CityStatus' }),
@@ -57,7 +58,12 @@ const cityStatusFields = {
 };
 
 const statusEventSchema = z
-  .object({ id: storedIdSchema, reportId: storedIdSchema, ...cityStatusFields, at: dateTimeSchema })
+  .object({
+    id: storedIdSchema,
+    reportId: storedIdSchema,
+    ...cityStatusFields,
+    at: storedTimeSchema,
+  })
   .meta({ id: 'StatusEvent' });
 
 export const reportSchema = z
@@ -87,10 +93,10 @@ export const reportSchema = z
     anonymous: z.boolean(),
     errorCode: z.enum(deliveryErrorCodeEnum.enumValues).nullable(),
     errorMessage: z.string().nullable().meta({ description: "The city's words." }),
-    capturedAt: dateTimeSchema.nullable(),
-    createdAt: dateTimeSchema,
-    submittedAt: dateTimeSchema.nullable(),
-    lastSyncedAt: dateTimeSchema.nullable(),
+    capturedAt: storedTimeSchema.nullable(),
+    createdAt: storedTimeSchema,
+    submittedAt: storedTimeSchema.nullable(),
+    lastSyncedAt: storedTimeSchema.nullable(),
     statusEvents: z.array(statusEventSchema).meta({ description: 'Oldest first.' }),
   })
   .meta({ id: 'Report' });

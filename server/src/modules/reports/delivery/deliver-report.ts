@@ -28,7 +28,7 @@ export async function deliverReport(dependencies: Dependencies, jobId: string): 
 
   const permit = await cityRateLimiter.requestPermit();
   if (!permit.isGranted) {
-    await requeueReport(dependencies, [hasThisJob, isQueued], permit.retryAfterMs);
+    await requeueReport(dependencies, [hasThisJob, isQueued], { delayMs: permit.retryAfterMs });
     return;
   }
 
@@ -58,9 +58,10 @@ async function storeOutcome(
       await markReportsUnconfirmed(dependencies, [hasThisJob]);
       break;
     case 'not_processed': {
+      const deferralCount = report.deferralCount + 1;
       const delayMs = Math.max(getBackoffMs(report.deferralCount), outcome.retryAfterMs);
       await deleteAttempt(db, jobId);
-      await requeueReport(dependencies, [hasThisJob], delayMs);
+      await requeueReport(dependencies, [hasThisJob], { delayMs, deferralCount });
       break;
     }
     case 'rejected':

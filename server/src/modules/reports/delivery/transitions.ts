@@ -57,17 +57,17 @@ export async function markReportsUnconfirmed(
     .where(and(eq(reports.deliveryState, 'posting'), ...conditions));
 }
 
-/** Gives the report a new job, which starts after `delayMs`. */
+/** Gives the report a new job, which starts after `delayMs`. Its deferral count never drops. */
 export async function requeueReport(
   { deliveryQueue }: Dependencies,
   conditions: Conditions,
-  delayMs = 0,
+  { delayMs = 0, deferralCount = 1 } = {},
 ): Promise<void> {
   await deliveryQueue.runTransaction(async (transaction, enqueueJob) => {
     const job = await enqueueJob(delayMs);
     await transaction
       .update(reports)
-      .set({ ...job, deferralCount: sql`${reports.deferralCount} + 1` })
+      .set({ ...job, deferralCount: sql`greatest(${reports.deferralCount}, ${deferralCount})` })
       .where(and(...conditions));
   });
 }
