@@ -20,6 +20,9 @@ import type { StreetIndex } from './modules/geocoding/street-index.js';
 import { createPhotoStorage } from './modules/photos/photo-storage.js';
 import { createDeliveryQueue } from './modules/reports/delivery/delivery-queue.js';
 
+// Longer than the usual 60 s of a reverse proxy, which could otherwise reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 export interface ServerOptions {
   config: Config;
   logger: Logger;
@@ -61,6 +64,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const cleanupJob = startCleanupJob(dependencies);
   const cityJobs = await startCityJobs(dependencies);
 
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.on('request', createApp(dependencies, options.middleware));
   if (!httpServer.listening) await once(httpServer.listen(config.PORT), 'listening');
 

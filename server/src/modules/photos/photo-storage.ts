@@ -22,7 +22,9 @@ export function createPhotoStorage(photoDirectory: string): PhotoStorage {
     async writePhoto(photoId, files) {
       await mkdir(getDirectory(photoId), { recursive: true });
       await Promise.all(
-        PHOTO_VARIANTS.map((variant) => writeFile(getFilePath(photoId, variant), files[variant])),
+        PHOTO_VARIANTS.map((variant) =>
+          writeFile(getFilePath(photoId, variant), files[variant], { flush: true }),
+        ),
       );
     },
     readPhoto(photoId, variant) {
