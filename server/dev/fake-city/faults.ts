@@ -16,7 +16,8 @@ export const CITY_FAULT_NAMES = [
   'accept_then_hang',
   'accept_then_500',
   'accept_then_html',
-  // A POST succeeds, and later reads differ.
+  // A POST succeeds, and the city behaves differently otherwise.
+  'immediate_id',
   'slow_token',
   'pending_token_404',
   'changed_service_code',

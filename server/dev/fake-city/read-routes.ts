@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { type Request, Router } from 'express';
 import { z } from 'zod';
 import type { FaultContext } from './faults.js';
 import { FAKE_SERVICES, findFakeService } from './services.js';
@@ -27,6 +27,14 @@ export function createReadRouter(store: TicketStore, { getCallFault }: FaultCont
     return store.getTickets().find(({ id, token }) => id === idOrToken || token === idOrToken);
   }
 
+  function formatRecord(ticket: Ticket, request: Request): object {
+    const description =
+      getCallFault(request) === 'changed_whitespace'
+        ? ticket.description.replace(/\s+/g, '\r\n')
+        : ticket.description;
+    return formatTicket({ ...ticket, description }, `http://${request.host}`);
+  }
+
   router.get('/services.json', (_request, response) => {
     response.json(FAKE_SERVICES.map(formatService));
   });
@@ -47,12 +55,12 @@ export function createReadRouter(store: TicketStore, { getCallFault }: FaultCont
       .reverse()
       .sort((a, b) => b.updatedAt.getTime() - a.updatedAt.getTime())
       .slice((query.page - 1) * pageSize, query.page * pageSize);
-    response.json(tickets.map((ticket) => formatTicket(ticket, `http://${request.host}`)));
+    response.json(tickets.map((ticket) => formatRecord(ticket, request)));
   });
 
   router.get('/requests/:id.json', (request, response) => {
     const ticket = findTicket(request.params.id);
-    if (ticket) response.json([formatTicket(ticket, `http://${request.host}`)]);
+    if (ticket) response.json([formatRecord(ticket, request)]);
     else sendError(response, 404, `No request has id or token ${request.params.id}`);
   });
 

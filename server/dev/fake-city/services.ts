@@ -1,9 +1,8 @@
 export interface FakeAttribute {
   code: string;
   description: string;
-  datatype: 'string' | 'text' | 'number' | 'datetime' | 'singlevaluelist' | 'multivaluelist';
+  datatype: 'string' | 'singlevaluelist' | 'multivaluelist';
   required: boolean;
-  variable?: boolean;
   datatypeDescription?: string;
   /** Maps each key to its display name. */
   values?: Record<string, string>;

@@ -29,12 +29,13 @@ export function createSubmissionHandler(
 
     const photo = await fetchPhoto(String(fields.media_url));
     const ticket = store.addTicket({ ...parseTicket(fields, fault), photo });
+    const reference = formatTicketReference(ticket);
 
     if (fault === 'accept_then_hang') await waitForRelease();
     if (fault === 'accept_then_drop') request.socket.destroy();
     else if (fault === 'accept_then_500') sendError(response, 500, 'Internal server error');
     else if (fault === 'accept_then_html') sendFirewallPage(response);
-    else response.status(201).json([formatTicketReference(ticket)]);
+    else response.status(201).json([reference]);
   };
 }
 
@@ -61,12 +62,11 @@ function getRejection(fields: ParsedUrlQuery, fault: CallFault): string | null {
 }
 
 function parseTicket(fields: ParsedUrlQuery, fault: CallFault): NewTicket {
-  const description = String(fields.description ?? '');
   return {
-    id: null,
+    ...(fault !== 'immediate_id' && { id: null }),
     serviceCode:
       fault === 'changed_service_code' ? REROUTED_SERVICE_CODE : String(fields.service_code),
-    description: fault === 'changed_whitespace' ? description.replace(/\s+/g, '\r\n') : description,
+    description: String(fields.description ?? ''),
     lat: Number(fields.lat),
     lng: Number(fields.long),
     fields,

@@ -17,7 +17,7 @@ export function formatServiceDefinition(service: FakeService): object {
   return {
     service_code: service.code,
     attributes: service.attributes.map((attribute, index) => ({
-      variable: attribute.variable ?? true,
+      variable: true,
       code: attribute.code,
       datatype: attribute.datatype,
       datatype_description: attribute.datatypeDescription,

@@ -183,6 +183,15 @@ describe.each([
     expect(await getReport(user, report)).toEqual(report);
   });
 
+  it('matches its ticket after the city changed the whitespace', async () => {
+    const report = await createUnconfirmedReport(fixture, 'accept_then_drop', { description });
+    await fakeCity.setFault('changed_whitespace');
+
+    const result = await reconcileReport(report);
+
+    expect(result.status).toBe('submitted');
+  });
+
   it('matches the right one of two unconfirmed reports', async () => {
     await createUnconfirmedReport(fixture, 'unavailable_503', { description });
     const report = await createUnconfirmedReport(fixture, 'accept_then_drop', {

@@ -44,6 +44,14 @@ it("files one ticket and stores the city's token", async () => {
   ]);
 });
 
+it('stores a request id that the city returns at once', async () => {
+  await fakeCity.setFault('immediate_id');
+
+  const report = await createSubmittedReport(user);
+
+  expect(report.cityRequestId).toBe(fakeCity.getTickets()[0].id);
+});
+
 it('lets the city fetch the photo during the POST', async () => {
   const report = await createSubmittedReport(user);
 
