@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { runCommand } from './commands/run-command.js';
+import { runCommand, waitForStopSignal } from './commands/run-command.js';
 import { parseConfig } from './config.js';
 import { createLogger } from './logger.js';
 import { readStreetIndex } from './modules/geocoding/street-index.js';
@@ -18,7 +17,7 @@ await runCommand(async () => {
   const server = await startServer({ config, logger, streetIndex });
   logger.info({ port: config.PORT }, 'Server started');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await waitForStopSignal();
   logger.info('Server stopping');
   await server.stop();
 });
