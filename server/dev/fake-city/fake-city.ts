@@ -1,14 +1,14 @@
 import { EventEmitter, once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import type { ParsedUrlQuery } from 'node:querystring';
 import express, { type Request } from 'express';
+import { listenOnLoopback } from '../loopback.js';
 import type { CallFault, CityFaultName, FaultContext } from './faults.js';
 import { createOutageMiddleware } from './outage-middleware.js';
 import { createReadRouter } from './read-routes.js';
 import { createSubmissionHandler } from './submission-route.js';
 import { createTicketStore, type TicketStore } from './ticket-store.js';
 
-const HOST = '127.0.0.1';
 const SLOW_TOKEN_DELAY_MS = 45 * 60_000;
 
 interface FakeCityOptions {
@@ -58,7 +58,7 @@ export async function startFakeCity({ idDelayMs = 2000 }: FakeCityOptions = {}):
     waitForRelease: () => once(releases, 'release'),
   };
 
-  const server = express()
+  const app = express()
     .use(express.urlencoded({ extended: false }))
     .use((request, response, next) => {
       const { method, path, query } = request;
@@ -73,14 +73,14 @@ export async function startFakeCity({ idDelayMs = 2000 }: FakeCityOptions = {}):
     })
     .use(createOutageMiddleware(context))
     .use(createReadRouter(store, context))
-    .post('/requests.json', createSubmissionHandler(store, context))
-    .listen(0, HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+    .post('/requests.json', createSubmissionHandler(store, context));
+  const server = createServer(app);
+  const url = await listenOnLoopback(server);
+  const { hostname, port } = new URL(url);
 
   return {
     ...store,
-    url: `http://${HOST}:${port}`,
+    url,
     getCalls: () => [...calls],
     getReceivedRequests: () =>
       calls.filter((call) => call.method === 'POST').map((call) => call.fields),
@@ -88,7 +88,7 @@ export async function startFakeCity({ idDelayMs = 2000 }: FakeCityOptions = {}):
     async setFault(nextFault) {
       fault = nextFault;
       if (fault === 'refuse_connections') server.close();
-      else if (!server.listening) await once(server.listen(port, HOST), 'listening');
+      else if (!server.listening) await once(server.listen(Number(port), hostname), 'listening');
     },
     setFaultSelector(selector) {
       selectFault = selector;

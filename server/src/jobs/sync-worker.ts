@@ -9,7 +9,7 @@ import { type PollingLoop, startPollingLoop } from './polling-loop.js';
 const MAX_POLLING_INTERVAL_MS = 5000;
 const SYNC_STEPS = [recoverDeliveries, refreshServiceTypes, syncStatuses, reconcileReports];
 
-/** Runs every step, even if an earlier one fails. Concurrent runs are safe, but waste city calls. */
+/** Runs every step, even after one fails. Concurrent runs are safe, but waste city calls. */
 export async function runSync(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
   for (const runStep of SYNC_STEPS) {
     try {

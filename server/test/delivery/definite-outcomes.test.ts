@@ -2,12 +2,12 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { describe, expect, it } from 'vitest';
 import { RETRY_AFTER_SECONDS } from '../../dev/fake-city/outage-middleware.js';
 import { getBackoffMs } from '../../src/modules/reports/delivery/deliver-report.js';
+import { deleteWaitingJobs } from '../support/delivery-jobs.js';
 import { startReportFixture } from '../support/report-fixture.js';
 import {
   createFailedReport,
   createQueuedReport,
   createSubmittedReport,
-  deleteWaitingJobs,
   expireDeadline,
   getReport,
   queuePostFaults,

@@ -2,17 +2,19 @@ import { inArray } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { reports } from '../../src/db/schema/reports.js';
+import {
+  deleteWaitingJobs,
+  startDelayedJobs,
+  waitForIdleWorkers,
+} from '../support/delivery-jobs.js';
 import { startReportFixture } from '../support/report-fixture.js';
 import {
   createSubmission,
-  deleteWaitingJobs,
   getReport,
   postReport,
   queuePostFaults,
   REPORT_FIELDS,
-  startDelayedJobs,
   syncCity,
-  waitForIdleWorkers,
 } from '../support/reports.js';
 import { waitUntil } from '../support/wait-until.js';
 

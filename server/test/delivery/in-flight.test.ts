@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { recoverDeliveries } from '../../src/modules/reports/delivery/recover-deliveries.js';
 import { dumpDatabase } from '../support/database-dump.js';
+import { countDeliveryJobs, waitForEmptyQueue } from '../support/delivery-jobs.js';
 import { startReportFixture } from '../support/report-fixture.js';
 import {
-  countDeliveryJobs,
   createInFlightReport,
   createQueuedReport,
   createSubmission,
@@ -15,7 +15,6 @@ import {
   queuePostFaults,
   submitReport,
   syncCity,
-  waitForEmptyQueue,
   waitForReport,
 } from '../support/reports.js';
 import { createUser } from '../support/users.js';

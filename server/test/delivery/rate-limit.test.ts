@@ -3,14 +3,13 @@ import { expect, it } from 'vitest';
 import { rateLimitCounters } from '../../src/db/schema/rate-limits.js';
 import { reports } from '../../src/db/schema/reports.js';
 import { createCityRateLimiter } from '../../src/modules/city/city-rate-limiter.js';
+import { startDelayedJobs, waitForIdleWorkers } from '../support/delivery-jobs.js';
 import { startReportFixture } from '../support/report-fixture.js';
 import {
   createSubmittedReport,
-  startDelayedJobs,
   submitReport,
   syncCity,
   updateReportRow,
-  waitForIdleWorkers,
   waitForReport,
 } from '../support/reports.js';
 
@@ -20,7 +19,7 @@ const { server, fakeCity, user } = await startReportFixture({
   variables: { OPEN311_RATE_LIMIT_PER_MINUTE: String(CALLS_PER_MINUTE) },
 });
 
-/** Requests each permit through its own limiter, as separate instances would. Returns the granted count. */
+/** Returns the granted count. Each request has its own limiter, as separate instances would. */
 async function requestPermits(permitCount: number, share?) {
   const permits = await Promise.all(
     Array.from({ length: permitCount }, () =>

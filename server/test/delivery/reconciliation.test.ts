@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { describe, expect, it } from 'vitest';
 import { reconcileReports } from '../../src/modules/reports/delivery/reconcile-reports.js';
+import { waitForEmptyQueue } from '../support/delivery-jobs.js';
 import { startReportFixture } from '../support/report-fixture.js';
 import {
   addOtherTickets,
@@ -14,7 +15,6 @@ import {
   resubmitReport,
   syncCity,
   updateReportRow,
-  waitForEmptyQueue,
 } from '../support/reports.js';
 import { waitUntil } from '../support/wait-until.js';
 

@@ -2,12 +2,12 @@ import { afterAll, afterEach } from 'vitest';
 import { openCityRequests } from '../../src/db/schema/city.js';
 import { rateLimitCounters } from '../../src/db/schema/rate-limits.js';
 import { reports } from '../../src/db/schema/reports.js';
-import { countDeliveryJobs, deleteWaitingJobs } from './reports.js';
+import { countDeliveryJobs, deleteWaitingJobs } from './delivery-jobs.js';
 import { startTestServer } from './test-server.js';
 import { createUser } from './users.js';
 import { waitUntil } from './wait-until.js';
 
-/** Starts one server for a test file. Each test begins with no reports, tickets, calls or faults. */
+/** Starts one server for a file. Each test begins with no reports, tickets, calls or faults. */
 export async function startReportFixture(options?: Parameters<typeof startTestServer>[0]) {
   const server = await startTestServer(options);
   const { fakeCity } = server.environment;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FakeCity } from '../../dev/fake-city/fake-city.js';
 import type { CallFault } from '../../dev/fake-city/faults.js';
 import type { Ticket } from '../../dev/fake-city/ticket-store.js';
@@ -104,7 +104,7 @@ export async function createUnconfirmedReport(
   return waitForReport(user, await submitReport(user, fields), { pendingReason: 'unconfirmed' });
 }
 
-/** Returns a report that waits for the city, which refuses connections until the fault is cleared. */
+/** Returns a queued report. The city refuses connections until the caller clears the fault. */
 export async function createQueuedReport({ user, fakeCity }: ReportContext) {
   await fakeCity.setFault('refuse_connections');
   return waitForReport(user, await submitReport(user), { pendingReason: 'city_unavailable' });
@@ -116,21 +116,6 @@ export async function createInFlightReport({ user, fakeCity }: ReportContext) {
   const report = await submitReport(user);
   await waitUntil(() => getReportTickets(fakeCity, report).length > 0);
   return report;
-}
-
-export function countDeliveryJobs({ db }: Pick<TestServer, 'db'>) {
-  return db.$count(sql`pgboss.job`, sql`name = 'deliver-report'`);
-}
-
-/** Waits until every delivery job has run and stored its outcome. */
-export async function waitForEmptyQueue(server: Pick<TestServer, 'db'>) {
-  await waitUntil(async () => (await countDeliveryJobs(server)) === 0);
-}
-
-/** Waits until every delivery job that is due has run. */
-export async function waitForIdleWorkers({ db }: TestServer) {
-  const isDue = sql`name = 'deliver-report' and start_after <= now()`;
-  await waitUntil(async () => (await db.$count(sql`pgboss.job`, isDue)) === 0);
 }
 
 /** Adds tickets of other residents. */
@@ -155,17 +140,4 @@ export async function resubmitReport(
     201,
   );
   return response.body;
-}
-
-/** Starts the jobs that are waiting for a backoff or for the rate limit. */
-export async function startDelayedJobs({ dependencies }: TestServer) {
-  await dependencies.deliveryQueue.runTransaction(async (transaction) => {
-    await transaction.execute(
-      sql`update pgboss.job set start_after = now() where name = 'deliver-report'`,
-    );
-  });
-}
-
-export async function deleteWaitingJobs({ db }: TestServer) {
-  await db.execute(sql`delete from pgboss.job where name = 'deliver-report' and state <> 'active'`);
 }

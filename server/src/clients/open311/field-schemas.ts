@@ -5,7 +5,7 @@ import { z } from 'zod';
 const CITY_TIME_ZONE = tz('America/Los_Angeles');
 export const IDENTIFIER_MAX_LENGTH = 200;
 
-/** Non-empty text. A JSON number counts as text; code points that PostgreSQL rejects are removed. */
+/** Non-empty text or a JSON number, without the code points that PostgreSQL rejects. */
 export const textSchema = z
   .union([z.string(), z.number()])
   .transform((value) =>

@@ -1,8 +1,11 @@
+import type { deliveryStateEnum } from '../../db/schema/reports.js';
 import { getPhotoUrl } from '../photos/photo-service.js';
 import type { StoredReport } from './report-json.js';
 import type { Report } from './report-schemas.js';
 
-const STATUS_BY_DELIVERY_STATE: Record<StoredReport['deliveryState'], Report['status']> = {
+type DeliveryState = (typeof deliveryStateEnum.enumValues)[number];
+
+const STATUS_BY_DELIVERY_STATE: Record<DeliveryState, Report['status']> = {
   queued: 'submitting',
   posting: 'submitting',
   unconfirmed: 'submitting',

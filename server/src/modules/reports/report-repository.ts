@@ -19,7 +19,7 @@ interface PageQuery {
 }
 
 function definePageQuery(filter: ReportFilter): (db: Queryable) => PageQuery {
-  const cursor = sql`(${sql.placeholder('createdAt')}::timestamptz, ${sql.placeholder('id')}::uuid)`;
+  const cursor = sql`(${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
   return definePreparedQuery((db) =>
     db
       .select({ report: REPORT_JSON })

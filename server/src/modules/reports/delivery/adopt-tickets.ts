@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, or } from 'drizzle-orm';
 import type { CityRequest } from '../../../clients/open311/response-schemas.js';
 import type { Queryable } from '../../../db/database.js';
 import { deliveryAttempts, reports } from '../../../db/schema/reports.js';
@@ -51,7 +51,10 @@ async function findAttemptedReportId(
     .where(
       and(
         inArray(deliveryAttempts.matchKey, matchKeys),
-        lte(deliveryAttempts.startedAt, latestStart),
+        or(
+          eq(deliveryAttempts.matchKey, reports.correlationId),
+          lte(deliveryAttempts.startedAt, latestStart),
+        ),
       ),
     );
   if (lat !== null && lng !== null) {

@@ -1,10 +1,11 @@
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { and, eq, inArray, lte, notInArray } from 'drizzle-orm';
-import { deliveryAttempts, reports } from '../../../db/schema/reports.js';
+import { eq, lte } from 'drizzle-orm';
+import { reports } from '../../../db/schema/reports.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { applyCityPage, readCompleteListing } from '../sync/city-pages.js';
 import { CLOCK_SKEW_TOLERANCE_MS, hasIdOrToken } from './adopt-tickets.js';
+import { listUnconfirmedReports } from './attempt-repository.js';
 import { getMatchKeys } from './city-description.js';
 import { type Conditions, markReportFailed, requeueReport } from './transitions.js';
 
@@ -19,29 +20,23 @@ export async function reconcileReports(
   signal: AbortSignal,
 ): Promise<void> {
   const { db } = dependencies;
-  const isUnconfirmed = eq(reports.deliveryState, 'unconfirmed');
-  const hadWindowEnded = lte(reports.dueAt, new Date());
-  const attempts = await db
-    .select({ queuedAt: reports.queuedAt, startedAt: deliveryAttempts.startedAt })
-    .from(reports)
-    .leftJoin(deliveryAttempts, eq(deliveryAttempts.reportId, reports.id))
-    .where(isUnconfirmed);
-  if (attempts.length === 0) return;
+  const listingStartedAt = new Date();
+  const unconfirmedReports = await listUnconfirmedReports(db);
+  if (unconfirmedReports.length === 0) return;
 
-  const earliestStart = min(attempts.map(({ startedAt, queuedAt }) => startedAt ?? queuedAt));
+  const earliestStart = min(unconfirmedReports.map(({ firstAttemptAt }) => firstAttemptAt));
   const unidentifiedKeys = await searchTickets(dependencies, earliestStart, signal);
 
-  const listedReportIds = db
-    .select({ id: deliveryAttempts.reportId })
-    .from(deliveryAttempts)
-    .where(inArray(deliveryAttempts.matchKey, unidentifiedKeys));
-  const missingReports = await db
-    .select({ id: reports.id, attemptCount: reports.unconfirmedAttemptCount })
-    .from(reports)
-    .where(and(isUnconfirmed, hadWindowEnded, notInArray(reports.id, listedReportIds)));
+  for (const { id, dueAt, matchKeys, attemptCount } of unconfirmedReports) {
+    if (dueAt && dueAt > listingStartedAt) continue;
+    if (matchKeys.some((key) => unidentifiedKeys.includes(key))) continue;
 
-  for (const { id, attemptCount } of missingReports) {
-    const conditions: Conditions = [eq(reports.id, id), isUnconfirmed, hadWindowEnded];
+    // False if the search adopted a ticket, or if another instance has posted the report again.
+    const conditions: Conditions = [
+      eq(reports.id, id),
+      eq(reports.deliveryState, 'unconfirmed'),
+      lte(reports.dueAt, listingStartedAt),
+    ];
     if (attemptCount < MAX_UNCONFIRMED_ATTEMPT_COUNT) {
       await requeueReport(dependencies, conditions);
     } else {

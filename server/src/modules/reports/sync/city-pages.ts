@@ -41,7 +41,7 @@ export async function* readCityPages(
 
 /**
  * Yields pages that hold every request created since `requestedAfter`. A record that is updated
- * during a pass of several pages moves to page 1, so such a pass is followed by one over the updates.
+ * during a pass of several pages moves to page 1, so another pass then reads the updates.
  */
 export async function* readCompleteListing(
   dependencies: Dependencies,
@@ -52,11 +52,8 @@ export async function* readCompleteListing(
   for (;;) {
     let pageCount = 0;
     let latestUpdate: Date | undefined;
-    for await (const records of readCityPages(
-      dependencies,
-      { requestedAfter, updatedAfter },
-      signal,
-    )) {
+    const range = { requestedAfter, updatedAfter };
+    for await (const records of readCityPages(dependencies, range, signal)) {
       pageCount += 1;
       latestUpdate ??= getUpdateTimes(records)[0];
       yield records;
