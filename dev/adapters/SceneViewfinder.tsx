@@ -5,7 +5,7 @@ import { useImperativeHandle, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
-
+import { waitForDuration } from './delay';
 import { getDeviceCondition } from './device-conditions';
 import blockedBikeLane from '../scenes/blocked-bike-lane.jpg';
 import brokenBench from '../scenes/broken-bench.jpg';
@@ -14,6 +14,7 @@ import graffiti from '../scenes/graffiti.jpg';
 import mattress from '../scenes/mattress.jpg';
 import pothole from '../scenes/pothole.jpg';
 
+const SLOW_CAPTURE_MS = 8000;
 const SCENES = [graffiti, mattress, pothole, fallenBranch, brokenBench, blockedBikeLane];
 
 const useSceneIndex = create(() => 0);
@@ -28,6 +29,7 @@ export function SceneViewfinder({ ref, onReady, onError }: ViewfinderProps): Rea
 
   useImperativeHandle(ref, () => ({
     async takePhoto(): Promise<string> {
+      if (getDeviceCondition('camera') === 'slow') await waitForDuration(SLOW_CAPTURE_MS);
       showNextScene();
       return Asset.fromModule(scene).uri;
     },

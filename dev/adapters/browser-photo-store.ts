@@ -1,7 +1,6 @@
 import type { PhotoStore } from '@/adapters/types';
 import { del, entries, set } from 'idb-keyval';
 
-
 interface BrowserPhotoStore {
   photoStore: PhotoStore;
   photosLoaded: Promise<void>;

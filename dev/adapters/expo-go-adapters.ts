@@ -1,4 +1,3 @@
-
 import { nativeCamera } from '@/adapters/native/camera';
 import { nativeLocation } from '@/adapters/native/location';
 import { nativePhotoStore } from '@/adapters/native/photo-store';

@@ -1,5 +1,6 @@
 import type { CameraAdapter, PermissionStatus } from '@/adapters/types';
 
+import { waitForDuration } from './delay';
 import { getDeviceCondition } from './device-conditions';
 import { SceneViewfinder } from './SceneViewfinder';
 
@@ -13,7 +14,7 @@ export function createFakeCamera(): CameraAdapter {
 
   async function requestPermission(): Promise<PermissionStatus> {
     if (status === 'undetermined') {
-      await new Promise((resolve) => setTimeout(resolve, PROMPT_DURATION_MS));
+      await waitForDuration(PROMPT_DURATION_MS);
       status = 'granted';
     }
     return status;

@@ -1,6 +1,7 @@
 import type { LocationAdapter, PermissionStatus } from '@/adapters/types';
 import type { LocationFix } from '@/domain/location';
 
+import { waitForDuration } from './delay';
 import { getDeviceCondition } from './device-conditions';
 
 const MISSION_POSITION = { lat: 37.7604, lng: -122.4216 };
@@ -16,8 +17,7 @@ export function createFakeLocation(): LocationAdapter {
   }
 
   async function getCurrentFix(): Promise<LocationFix> {
-    if (condition === 'slow')
-      await new Promise((resolve) => setTimeout(resolve, SLOW_FIX_DELAY_MS));
+    if (condition === 'slow') await waitForDuration(SLOW_FIX_DELAY_MS);
     return {
       ...(condition === 'outside' ? OAKLAND_POSITION : MISSION_POSITION),
       accuracyMeters: condition === 'inaccurate' ? 80 : 6,

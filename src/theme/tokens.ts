@@ -86,16 +86,17 @@ export const FONT_FAMILIES = {
   bold: 'Inter_700Bold',
 };
 
+/** With the system's text size at 200%, large text grows less than body text, up to `maxScale`. */
 export const TEXT_SIZES = {
-  display: { fontSize: 34, lineHeight: 40 },
-  title: { fontSize: 30, lineHeight: 36 },
-  subtitle: { fontSize: 24, lineHeight: 30 },
-  heading: { fontSize: 18, lineHeight: 24 },
-  callout: { fontSize: 16, lineHeight: 22 },
-  body: { fontSize: 15, lineHeight: 21 },
-  caption: { fontSize: 13, lineHeight: 18 },
-  label: { fontSize: 12, lineHeight: 16 },
-  tab: { fontSize: 11, lineHeight: 14 },
+  display: { fontSize: 34, lineHeight: 40, maxScale: 1.25 },
+  title: { fontSize: 30, lineHeight: 36, maxScale: 1.25 },
+  subtitle: { fontSize: 24, lineHeight: 30, maxScale: 1.5 },
+  heading: { fontSize: 18, lineHeight: 24, maxScale: 1.8 },
+  callout: { fontSize: 16, lineHeight: 22, maxScale: 2 },
+  body: { fontSize: 15, lineHeight: 21, maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
+  label: { fontSize: 12, lineHeight: 16, maxScale: 2 },
+  tab: { fontSize: 11, lineHeight: 14, maxScale: 1 },
 };
 
 export const RADII = { hero: 28, card: 22, input: 18, thumbnail: 14 };

@@ -2,7 +2,6 @@ import type { MapMarker } from '@/adapters/types';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-
 import type { Projection } from './projection';
 import { useDrag } from './useDrag';
 

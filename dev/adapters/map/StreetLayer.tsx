@@ -3,7 +3,6 @@ import { FONT_FAMILIES } from '@/theme/tokens';
 import type { ReactNode } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
-
 import type { Point, Projection, Size } from './projection';
 import { useStreets } from './useStreets';
 

@@ -3,7 +3,6 @@ import { isSamePosition } from '@/domain/location';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-
 import { MarkerView } from './MarkerView';
 import { createProjection, type Size } from './projection';
 import { StreetLayer } from './StreetLayer';

@@ -1,7 +1,6 @@
 import { httpClient } from '@/api/client';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-
 import type { Projection, Size } from './projection';
 
 /** Bounds are rounded outward to this grid, so that a small pan needs no new request. */

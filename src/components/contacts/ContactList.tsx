@@ -1,5 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +9,14 @@ import { ContactRow } from '@/components/contacts/ContactRow';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import type { Contact } from '@/domain/api-types';
+import { usePalette } from '@/theme/color-scheme-context';
+
+const FADE_HEIGHT = 20;
 
 /** Draws each run of contacts of one kind as a titled card. */
 export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
 
   function renderContact({ item: contact, index }: ListRenderItemInfo<Contact>): ReactElement {
     const isFirstOfKind = contacts[index - 1]?.kind !== contact.kind;
@@ -37,13 +42,21 @@ export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
   }
 
   return (
-    <FlashList
-      data={contacts}
-      keyExtractor={({ id }) => id}
-      renderItem={renderContact}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <View className="flex-1">
+      <FlashList
+        contentContainerStyle={{ paddingBottom: FADE_HEIGHT }}
+        data={contacts}
+        keyExtractor={({ id }) => id}
+        renderItem={renderContact}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${palette.background}00`, palette.background]}
+        style={{ height: FADE_HEIGHT, marginTop: -FADE_HEIGHT }}
+      />
+    </View>
   );
 }

@@ -11,7 +11,7 @@ export function EmergencyLine(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-2 py-1">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-2">
       <Text variant="caption" color="textSecondary" className="shrink text-center">
         {t('home.emergency')}
       </Text>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { HowItWorks } from '@/components/home/HowItWorks';
 import { ReportCard } from '@/components/reports/ReportCard';
@@ -31,10 +32,12 @@ export function RecentReports(): ReactNode {
         />
       }
     >
-      {isEmpty && <ReportCardSkeletons count={RECENT_REPORT_COUNT} />}
-      {reports.slice(0, RECENT_REPORT_COUNT).map((report) => (
-        <ReportCard key={report.id} report={report} />
-      ))}
+      <View className="gap-2">
+        {isEmpty && <ReportCardSkeletons count={RECENT_REPORT_COUNT} />}
+        {reports.slice(0, RECENT_REPORT_COUNT).map((report) => (
+          <ReportCard key={report.id} report={report} />
+        ))}
+      </View>
     </Section>
   );
 }

@@ -15,7 +15,7 @@ import { StorageNotice } from '@/components/ui/StorageNotice';
 import type { PhotoReference } from '@/domain/report-view';
 import { usePalette } from '@/theme/color-scheme-context';
 
-const PHOTO_HEIGHT_RATIO = 0.22;
+const PHOTO_HEIGHT_RATIO = 0.19;
 const MIN_PHOTO_HEIGHT = 140;
 const TOOLBAR_HEIGHT = 68;
 

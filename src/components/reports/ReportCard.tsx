@@ -28,10 +28,10 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
     <Pressable
       role="button"
       aria-label={[title, details, t(`status.${status}`)].join(', ')}
-      className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2.5 active:opacity-70"
+      className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2 active:opacity-70"
       onPress={openReport}
     >
-      <View className="h-[78px] w-[78px] overflow-hidden rounded-thumbnail bg-surfaceRaised">
+      <View className="h-[76px] w-[76px] overflow-hidden rounded-thumbnail bg-surfaceRaised">
         <ReportPhoto reportId={report.id} photo={report.photo} size="thumbnail" />
       </View>
       <View className="flex-1">

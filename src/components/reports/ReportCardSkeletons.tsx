@@ -12,8 +12,8 @@ export function ReportCardSkeletons({ count }: { count: number }): ReactNode {
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-2">
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
-          <View className="flex-row items-center gap-3 p-2.5">
-            <Skeleton className="h-[78px] w-[78px] rounded-thumbnail" />
+          <View className="flex-row items-center gap-3 p-2">
+            <Skeleton className="h-[76px] w-[76px] rounded-thumbnail" />
             <View className="flex-1 gap-2.5">
               <Skeleton className="h-3.5 w-1/2 rounded-full" />
               <Skeleton className="h-2.5 w-4/5 rounded-full" />

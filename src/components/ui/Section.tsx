@@ -17,7 +17,7 @@ export function Section({
   children,
 }: SectionProps): ReactNode {
   return (
-    <View className="gap-2">
+    <View className="gap-1.5">
       <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text
           role="heading"

@@ -49,8 +49,10 @@ export function Select({
   const matchingOptions = options.filter((option) =>
     matchesSearch([option.label, ...(option.keywords ?? [])].join(' '), query),
   );
+  const { fontSize, lineHeight, maxScale } = TEXT_SIZES.body;
   const valueStyle = {
-    ...TEXT_SIZES.body,
+    fontSize,
+    lineHeight,
     color: selectedOption ? palette.text : palette.textSecondary,
     fontFamily:
       variant === 'title' && selectedOption ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular,
@@ -86,7 +88,7 @@ export function Select({
       style={{ paddingHorizontal: 16 }}
       selectedTextStyle={valueStyle}
       placeholderStyle={valueStyle}
-      selectedTextProps={{ maxFontSizeMultiplier: 2 }}
+      selectedTextProps={{ maxFontSizeMultiplier: maxScale }}
       backgroundColor={palette.backdrop}
       activeColor={palette.surface}
       containerStyle={{

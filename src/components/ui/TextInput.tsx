@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 
 import { usePalette } from '@/theme/color-scheme-context';
+import { TEXT_SIZES } from '@/theme/tokens';
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
@@ -21,7 +22,7 @@ export function TextInput({ label, className, ...props }: TextInputProps): React
       className={clsx('min-w-0 font-regular text-body text-text outline-none', className)}
       placeholderTextColor={palette.textSecondary}
       selectionColor={palette.primary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={TEXT_SIZES.body.maxScale}
       {...props}
     />
   );
