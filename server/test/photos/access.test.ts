@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { listPhotoFiles, uploadPhoto } from '../support/photos.js';
-import { createSubmittedReport } from '../support/reports.js';
+import { createSubmission, createSubmittedReport } from '../support/reports.js';
 import { startTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
@@ -58,5 +58,24 @@ describe('DELETE /photos/:id', () => {
 
     expect(response.status).toBe(400);
     expect(await listPhotoFiles(server, report.photoId)).toHaveLength(2);
+  });
+});
+
+describe('a photo whose files are missing', async () => {
+  const { id, photoUrl } = await uploadPhoto(owner);
+  await server.dependencies.photoStorage.deletePhoto(id);
+
+  it('gets 404 from GET /photos/:id', async () => {
+    const response = await owner.api.get(`/photos/${id}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it.each(['/analyze', '/requests'])('gets photo_not_found from POST %s', async (path) => {
+    const body = await createSubmission(owner, { photoUrl });
+
+    const response = await owner.api.post(path).send(body);
+
+    expect(response.body.code).toBe('photo_not_found');
   });
 });

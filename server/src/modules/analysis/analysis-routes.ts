@@ -27,7 +27,7 @@ export const analysisRoutes = [
     async handler({ user, body, response }, dependencies) {
       const { db, logger, photoStorage, rateLimiter, visionClient } = dependencies;
       const { photoUrl, language = 'en' } = body;
-      const photo = await getOwnPhoto(db, user.id, photoUrl);
+      const photo = await getOwnPhoto(dependencies, user.id, photoUrl);
       await rateLimiter.consume('analysesPerUser', user.id);
       const [jpeg, services] = await Promise.all([
         photoStorage.readPhoto(photo.id, 'full'),

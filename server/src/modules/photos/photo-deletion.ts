@@ -2,12 +2,7 @@ import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { reports } from '../../db/schema/reports.js';
-import type { PhotoStorage } from './photo-storage.js';
-
-interface DeletionDependencies {
-  db: Queryable;
-  photoStorage: PhotoStorage;
-}
+import type { PhotoDependencies } from './photo-service.js';
 
 function buildUnreferencedCondition(db: Queryable): SQL {
   return notExists(
@@ -17,7 +12,7 @@ function buildUnreferencedCondition(db: Queryable): SQL {
 
 /** Deletes the files before the commit, so that a failure leaves no file without its row. */
 function deletePhotos(
-  { db, photoStorage }: DeletionDependencies,
+  { db, photoStorage }: PhotoDependencies,
   conditions: [SQL, ...SQL[]],
 ): Promise<number> {
   return db.transaction(async (transaction) => {
@@ -32,7 +27,7 @@ function deletePhotos(
 
 /** Returns whether the photo was deleted. */
 export async function deletePhotoIfUnreferenced(
-  dependencies: DeletionDependencies,
+  dependencies: PhotoDependencies,
   photoId: string,
 ): Promise<boolean> {
   const rowCount = await deletePhotos(dependencies, [
@@ -43,7 +38,7 @@ export async function deletePhotoIfUnreferenced(
 }
 
 /** Deletes the photos that no report references 24 hours after their upload. */
-export async function deleteExpiredPhotos(dependencies: DeletionDependencies): Promise<void> {
+export async function deleteExpiredPhotos(dependencies: PhotoDependencies): Promise<void> {
   await deletePhotos(dependencies, [
     lt(photos.createdAt, sql`now() - interval '24 hours'`),
     buildUnreferencedCondition(dependencies.db),
@@ -51,7 +46,7 @@ export async function deleteExpiredPhotos(dependencies: DeletionDependencies): P
 }
 
 export async function deleteUserPhotos(
-  dependencies: DeletionDependencies,
+  dependencies: PhotoDependencies,
   userId: string,
 ): Promise<void> {
   await deletePhotos(dependencies, [eq(photos.userId, userId)]);

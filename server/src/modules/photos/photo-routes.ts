@@ -4,7 +4,7 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { deletePhotoIfUnreferenced } from './photo-deletion.js';
 import { findPhoto, getPhotoUrl, storePhoto } from './photo-service.js';
-import type { PhotoVariant } from './photo-storage.js';
+import { isMissingFileError, type PhotoVariant } from './photo-storage.js';
 import { readPhotoUpload } from './read-photo-upload.js';
 
 const jpegSchema = z.file().mime('image/jpeg');
@@ -32,7 +32,9 @@ function defineImageRoute(path: string, operationId: string, variant: PhotoVaria
       const isReadable = photo && (photo.isPublic || photo.userId === user?.id);
       if (!isReadable) throw createNotFoundError(params.id);
 
-      const jpeg = await photoStorage.readPhoto(photo.id, variant);
+      const jpeg = await photoStorage.readPhoto(photo.id, variant).catch((error: unknown) => {
+        throw isMissingFileError(error) ? createNotFoundError(photo.id) : error;
+      });
       response.type('jpeg').set('Cache-Control', 'private, max-age=86400, immutable').send(jpeg);
     },
   });

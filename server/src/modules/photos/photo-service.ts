@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable } from '../../db/database.js';
 import { photos, type Photo } from '../../db/schema/photos.js';
-import type { Dependencies } from '../../dependencies.js';
 import { HttpError } from '../../http/http-error.js';
 import { uuidSchema } from '../../http/schemas.js';
 import { lockUser } from '../account/user-lock.js';
 import { encodePhoto } from './encode-photo.js';
+import type { PhotoStorage } from './photo-storage.js';
 
-type PhotoDependencies = Pick<Dependencies, 'db' | 'photoStorage'>;
+export interface PhotoDependencies {
+  db: Queryable;
+  photoStorage: PhotoStorage;
+}
 
 const getPhotoQuery = definePreparedQuery((db) =>
   db
@@ -42,7 +45,11 @@ export async function storePhoto(
  * Resolves `photoUrl` to a photo of this user by the id in its path; the URL is never fetched.
  * In a transaction, the row lock prevents the photo's deletion until the commit.
  */
-export async function getOwnPhoto(db: Queryable, userId: string, photoUrl: string): Promise<Photo> {
+export async function getOwnPhoto(
+  { db, photoStorage }: PhotoDependencies,
+  userId: string,
+  photoUrl: string,
+): Promise<Photo> {
   const { data: photoId } = uuidSchema.safeParse(/\/photos\/([^/]+)$/.exec(photoUrl)?.[1]);
   if (photoId) {
     await lockUser(db, userId, 'key share');
@@ -51,7 +58,8 @@ export async function getOwnPhoto(db: Queryable, userId: string, photoUrl: strin
       .from(photos)
       .where(and(eq(photos.id, photoId), eq(photos.userId, userId)))
       .for('key share');
-    if (photo) return photo;
+    // An interrupted deletion leaves a row without its files.
+    if (photo && (await photoStorage.hasPhoto(photo.id))) return photo;
   }
   throw new HttpError(422, 'photo_not_found', 'photoUrl does not name a stored photo of this user');
 }

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
@@ -8,8 +8,13 @@ export type PhotoFiles = Record<PhotoVariant, Buffer>;
 
 export interface PhotoStorage {
   writePhoto(photoId: string, files: PhotoFiles): Promise<void>;
+  hasPhoto(photoId: string): Promise<boolean>;
   readPhoto(photoId: string, variant: PhotoVariant): Promise<Buffer>;
   deletePhoto(photoId: string): Promise<void>;
+}
+
+export function isMissingFileError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
 }
 
 export function createPhotoStorage(photoDirectory: string): PhotoStorage {
@@ -26,6 +31,15 @@ export function createPhotoStorage(photoDirectory: string): PhotoStorage {
           writeFile(getFilePath(photoId, variant), files[variant], { flush: true }),
         ),
       );
+    },
+    async hasPhoto(photoId) {
+      try {
+        await access(getFilePath(photoId, 'full'));
+        return true;
+      } catch (error) {
+        if (isMissingFileError(error)) return false;
+        throw error;
+      }
     },
     readPhoto(photoId, variant) {
       return readFile(getFilePath(photoId, variant));

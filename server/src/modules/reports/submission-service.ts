@@ -26,7 +26,7 @@ export async function submitReport(
   userId: string,
   submission: ReportSubmission,
 ): Promise<void> {
-  const { id } = submission;
+  const { id, photoUrl } = submission;
   // A repeat must succeed even if the service list has changed or the user has reached the limit.
   if (await isRepeatedSubmission(dependencies.db, userId, id)) return;
 
@@ -37,7 +37,7 @@ export async function submitReport(
     await lockReportId(transaction, id);
     if (await isRepeatedSubmission(transaction, userId, id)) return;
 
-    const photo = await getOwnPhoto(transaction, userId, submission.photoUrl);
+    const photo = await getOwnPhoto({ ...dependencies, db: transaction }, userId, photoUrl);
     await deleteExpiredAttempts(transaction, id);
     // After an unconfirmed attempt, the city's list is searched once more before the next POST.
     const delivery = (await hasAttempts(transaction, id))
