@@ -65,7 +65,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, so the App Store requires the text.
+        motionUsagePermission: 'Fogline does not read or record your motion and fitness activity.',
       },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
