@@ -1,4 +1,4 @@
-import type { AxiosError } from 'axios';
+import type { AxiosError, AxiosResponse } from 'axios';
 
 import type { ErrorBody, ErrorCode } from '@/domain/api-types';
 
@@ -24,12 +24,15 @@ export class ApiError extends Error {
 }
 
 /** A response without our error body came from a proxy or a captive portal, not from the server. */
+function getResponseCode(response: AxiosResponse<ErrorBody | undefined> | undefined): ErrorCode {
+  if (typeof response?.data?.code !== 'string') return 'network_error';
+  const { code } = response.data;
+  const isGatewayCode = response.status >= 500 && !TRANSIENT_CODES.includes(code);
+  return isGatewayCode ? 'service_unavailable' : code;
+}
+
 export function convertToApiError({ response }: AxiosError<ErrorBody | undefined>): ApiError {
-  const code = response?.data?.code;
-  return new ApiError(
-    typeof code === 'string' ? code : 'network_error',
-    Number(response?.headers['retry-after']) || null,
-  );
+  return new ApiError(getResponseCode(response), Number(response?.headers['retry-after']) || null);
 }
 
 export function getErrorCode(error: unknown): ErrorCode {

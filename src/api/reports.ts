@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/api-error';
 import { httpClient, type GetResponse } from '@/api/client';
 import type {
   NearbyRequest,
@@ -11,6 +12,8 @@ import type { Position } from '@/domain/location';
 
 export async function postReport(submission: ReportSubmission): Promise<Report> {
   const { data } = await httpClient.post<Report>('/requests', submission);
+  // The caller deletes the phone's only copy, so a proxy's JSON or 204 must not pass as success.
+  if (data?.id !== submission.id) throw new ApiError('network_error');
   return data;
 }
 
