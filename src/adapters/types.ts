@@ -39,7 +39,7 @@ export interface MapMarker {
   id: string;
   position: Position;
   label: string;
-  /** Drawn with its center on `position`. */
+  /** Drawn with its center on `position`. Android redraws it only when its `key` changes. */
   icon: ReactElement;
   onPress?: () => void;
   onDragStart?: () => void;
@@ -61,6 +61,7 @@ export interface PhotoStore {
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Moves the temporary file at `uri` into permanent storage. */
   savePhoto(uri: string, fileName: string): Promise<void>;
+  listPhotos(): string[];
   hasPhoto(fileName: string): boolean;
   getPhotoUri(fileName: string): string;
   appendPhoto(form: FormData, fieldName: string, fileName: string): void;

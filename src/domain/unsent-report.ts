@@ -49,6 +49,10 @@ export const FAILED_ANALYSIS: Analysis = {
   hasPeople: false,
 };
 
+export function getPhotoFileName(reportId: string): string {
+  return `${reportId}.jpg`;
+}
+
 export function createEmptyDraft(id: string): UnsentReport {
   return {
     id,

@@ -8,6 +8,7 @@ import { applyPreferences } from '@/services/preferences';
 import { serviceTypesQuery } from '@/services/queries/public-queries';
 import { queryClient } from '@/services/queries/query-client';
 import { restoreQueries, saveQueriesOnChange } from '@/services/queries/query-persistence';
+import { deleteOrphanedPhotos } from '@/services/reports/remove-local-report';
 import { flushSubmissionQueue } from '@/services/reports/submission-queue';
 import { clearDataOnSessionEnd, refreshCurrentUser, restoreSession } from '@/services/session';
 import { useAuthStore } from '@/stores/authStore';
@@ -77,6 +78,7 @@ export async function startApp(): Promise<void> {
 
   void queryClient.prefetchQuery(serviceTypesQuery);
   void refreshCurrentUser();
+  deleteOrphanedPhotos().catch(recordUnexpectedError);
   recoverInterruptedDrafts();
   resumeNetworkWork();
 }

@@ -1,5 +1,6 @@
 import { getAdapters } from '@/adapters/registry';
 import { isFixFresh, type LocationFix } from '@/domain/location';
+import { recordUnexpectedError } from '@/services/error-reporting';
 import { runWithTimeout } from '@/services/timeout';
 
 const FIX_TIMEOUT_MS = 15_000;
@@ -19,6 +20,6 @@ export async function findDeviceFix(): Promise<LocationFix | null> {
 
 /** Asks for the location permission first, where the system still prompts for it. */
 export async function requestDeviceFix(): Promise<LocationFix | null> {
-  await getAdapters().location.requestPermission();
+  await getAdapters().location.requestPermission().catch(recordUnexpectedError);
   return findDeviceFix();
 }

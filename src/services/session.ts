@@ -26,25 +26,34 @@ async function clearSessionData(): Promise<void> {
   await Promise.all([getAdapters().tokenStore.deleteToken(), saveQueries(), clearImageCache()]);
 }
 
+async function removeUnsentData(userId: string): Promise<void> {
+  for (const { id } of getPendingDeletions(userId)) removePendingDeletion(id);
+  await Promise.all(getUnsentReports(userId).map(({ id }) => removeLocalReport(id)));
+}
+
 export function clearDataOnSessionEnd(): void {
-  useAuthStore.subscribe((state, previousState) => {
-    if (previousState.user && !state.user) clearSessionData().catch(recordUnexpectedError);
+  useAuthStore.subscribe((state, { user: previousUser, isDeletionUnconfirmed }) => {
+    if (!previousUser || state.user) return;
+    // When the response to a deletion is lost, the next 401 is its only confirmation.
+    if (isDeletionUnconfirmed && state.expiredEmail) void removeUnsentData(previousUser.id);
+    clearSessionData().catch(recordUnexpectedError);
   });
 }
 
 /**
  * A session needs both the stored user and the token. The iOS Keychain keeps the token through a
- * reinstall, and a backup restored to a new phone has the user without it.
+ * reinstall, and the Android Keystore can permanently fail to decrypt it.
  */
 export async function restoreSession(): Promise<void> {
-  const token = await getAdapters().tokenStore.getToken();
+  const token = await getAdapters().tokenStore.getToken().catch(recordUnexpectedError);
   const { user } = useAuthStore.getState();
   if (user && token) {
     useAuthStore.setState({ token });
-  } else if (user || token) {
-    clearSession();
-    await clearSessionData();
+    return;
   }
+  if (user) clearSession();
+  // Also completes a sign-out that a termination interrupted.
+  await clearSessionData().catch(recordUnexpectedError);
 }
 
 /** Picks up settings that were changed on another phone. */
@@ -71,8 +80,8 @@ export function signOut(): void {
 }
 
 export async function deleteAccount(userId: string): Promise<void> {
+  useAuthStore.setState({ isDeletionUnconfirmed: true });
   await deleteStoredAccount();
-  for (const { id } of getPendingDeletions(userId)) removePendingDeletion(id);
-  await Promise.all(getUnsentReports(userId).map(({ id }) => removeLocalReport(id)));
+  await removeUnsentData(userId);
   clearSession();
 }

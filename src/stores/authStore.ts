@@ -11,14 +11,28 @@ interface AuthState {
   isGuest: boolean;
   /** The address of the user whose session the server last refused. */
   expiredEmail: string | null;
+  /** True from the request to delete the account until the server shows whether it still exists. */
+  isDeletionUnconfirmed: boolean;
 }
 
-const SIGNED_OUT_STATE: AuthState = { user: null, token: null, isGuest: false, expiredEmail: null };
+type PersistedAuthState = Omit<AuthState, 'token' | 'expiredEmail'>;
+
+const SIGNED_OUT_STATE: AuthState = {
+  user: null,
+  token: null,
+  isGuest: false,
+  expiredEmail: null,
+  isDeletionUnconfirmed: false,
+};
 
 export const useAuthStore = create<AuthState>()(
   persist(() => SIGNED_OUT_STATE, {
-    ...createPersistOptions<AuthState, Pick<AuthState, 'user' | 'isGuest'>>('auth', 1),
-    partialize: ({ user, isGuest }) => ({ user, isGuest }),
+    ...createPersistOptions<AuthState, PersistedAuthState>('auth', 1),
+    partialize: ({ user, isGuest, isDeletionUnconfirmed }) => ({
+      user,
+      isGuest,
+      isDeletionUnconfirmed,
+    }),
   }),
 );
 
@@ -28,7 +42,7 @@ export function getCurrentUserId(): string | null {
 
 /** Ignores a response that arrives after its user has signed out. */
 export function updateCurrentUser(user: User): void {
-  if (user.id === getCurrentUserId()) useAuthStore.setState({ user });
+  if (user.id === getCurrentUserId()) useAuthStore.setState({ user, isDeletionUnconfirmed: false });
 }
 
 export function clearSession(): void {

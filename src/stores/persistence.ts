@@ -13,7 +13,7 @@ const storage: StateStorage = {
     ),
 };
 
-/** A store that raises `version` must add `migrate`, or zustand discards the stored state. */
+/** A store that raises `version` must also override `migrate`. */
 export function createPersistOptions<State, Persisted = State>(
   name: string,
   version: number,
@@ -23,5 +23,11 @@ export function createPersistOptions<State, Persisted = State>(
     version,
     storage: createJSONStorage(() => storage),
     skipHydration: true,
+    // Without `migrate`, zustand discards the state of another version and overwrites it.
+    migrate(_state, storedVersion): never {
+      throw new Error(
+        `Store "${name}" has no migration from version ${storedVersion} to ${version}`,
+      );
+    },
   };
 }

@@ -6,7 +6,10 @@ import type { UnsentReport } from '@/domain/unsent-report';
 import { createPersistOptions } from '@/stores/persistence';
 
 /** A report that was deleted on the phone, and that the server may still hold. */
-export type PendingDeletion = Pick<UnsentReport, 'id' | 'userId'>;
+export interface PendingDeletion {
+  id: string;
+  userId: string;
+}
 
 interface UnsentReportsState {
   /** Oldest first, for every user of this phone. */
@@ -22,6 +25,10 @@ export const useUnsentReportsStore = create<UnsentReportsState>()(
 );
 
 const { getState, setState } = useUnsentReportsStore;
+
+function omitById<Item extends { id: string }>(items: Item[], id: string): Item[] {
+  return items.filter((item) => item.id !== id);
+}
 
 export function getUnsentReport(id: string): UnsentReport | undefined {
   return getState().reports.find((report) => report.id === id);
@@ -56,19 +63,21 @@ export function transitionUnsentReport(
 }
 
 export function removeUnsentReport(id: string): void {
-  setState(({ reports }) => ({ reports: reports.filter((report) => report.id !== id) }));
+  setState(({ reports }) => ({ reports: omitById(reports, id) }));
 }
 
 export function getPendingDeletions(userId: string): PendingDeletion[] {
   return getState().pendingDeletions.filter((deletion) => deletion.userId === userId);
 }
 
+/** Removes the report in the same write, so that no restart finds it both queued and deleted. */
 export function addPendingDeletion(deletion: PendingDeletion): void {
-  setState(({ pendingDeletions }) => ({ pendingDeletions: [...pendingDeletions, deletion] }));
+  setState(({ reports, pendingDeletions }) => ({
+    reports: omitById(reports, deletion.id),
+    pendingDeletions: [...omitById(pendingDeletions, deletion.id), deletion],
+  }));
 }
 
 export function removePendingDeletion(id: string): void {
-  setState(({ pendingDeletions }) => ({
-    pendingDeletions: pendingDeletions.filter((deletion) => deletion.id !== id),
-  }));
+  setState(({ pendingDeletions }) => ({ pendingDeletions: omitById(pendingDeletions, id) }));
 }

@@ -29,6 +29,10 @@ export const nativePhotoStore: PhotoStore = {
     getPhotoDirectory().create({ idempotent: true });
     await new File(uri).move(getPhotoFile(fileName), { overwrite: true });
   },
+  listPhotos() {
+    const directory = getPhotoDirectory();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
   hasPhoto: (fileName) => getPhotoFile(fileName).exists,
   getPhotoUri: (fileName) => getPhotoFile(fileName).uri,
   appendPhoto(form, fieldName, fileName) {

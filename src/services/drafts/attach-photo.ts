@@ -1,4 +1,5 @@
 import { getAdapters } from '@/adapters/registry';
+import { getPhotoFileName } from '@/domain/unsent-report';
 import { analyzeDraft } from '@/services/drafts/analyze-draft';
 import { recordUnexpectedError } from '@/services/error-reporting';
 import { encodePhoto } from '@/services/photos/encode-photo';
@@ -14,8 +15,11 @@ const enqueueEncoding = createSerialQueue();
 
 async function storePhoto(id: string, sourceUri: string): Promise<void> {
   const { photoStore } = getAdapters();
-  const photoFileName = `${id}.jpg`;
-  await photoStore.savePhoto(await encodePhoto(sourceUri), photoFileName);
+  const photoFileName = getPhotoFileName(id);
+  // After a termination the JPEG may already exist, and the file at `sourceUri` no longer.
+  if (!photoStore.hasPhoto(photoFileName)) {
+    await photoStore.savePhoto(await encodePhoto(sourceUri), photoFileName);
+  }
 
   const isDiscarded = !getUnsentReport(id);
   if (isDiscarded) {

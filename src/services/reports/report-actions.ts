@@ -37,11 +37,12 @@ export function editReport(report: ReportView): void {
 /** Removes a report and its photo from the phone and our server. A city ticket remains. */
 export function deleteReport(id: string): void {
   const unsentReport = getUnsentReport(id);
-  const mayBeStored = !unsentReport || unsentReport.wasQueued;
+  const userId = getCurrentUserId();
+  const mayBeStored = userId !== null && (!unsentReport || unsentReport.wasQueued);
   if (mayBeStored) {
-    addPendingDeletion({ id, userId: getCurrentUserId() });
+    addPendingDeletion({ id, userId });
     void clearImageCache();
-  } else if (unsentReport.uploadedPhoto) {
+  } else if (unsentReport?.uploadedPhoto) {
     // If this request fails, the server deletes the unreferenced photo after 24 hours.
     deleteUploadedPhoto(unsentReport.uploadedPhoto.id).catch(recordUnexpectedError);
   }
