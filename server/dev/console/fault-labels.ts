@@ -14,6 +14,7 @@ export const CITY_FAULT_LABELS: Record<CityFaultName, string> = {
   accept_then_hang: 'Accepts, then never answers',
   accept_then_500: 'Accepts, then answers 500',
   accept_then_html: 'Accepts, then answers with HTML',
+  immediate_id: 'Returns the number at once',
   slow_token: 'Assigns the number after 45 minutes',
   pending_token_404: 'Answers 404 for a pending token',
   changed_service_code: 'Changes the service code',
