@@ -3,7 +3,12 @@ import which from 'which';
 
 import { PREVIEW_PORT } from './e2e/support/ports';
 
-const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+// The headless shell is preferred because it opens a page with far less work.
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium-headless-shell', 'chromium']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
 if (!executablePath) {
   throw new Error(
     '"chromium" is not on PATH. Install it, or set CHROMIUM_PATH to Chromium or Chrome.',

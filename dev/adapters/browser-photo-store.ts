@@ -26,6 +26,7 @@ export function createBrowserPhotoStore(): BrowserPhotoStore {
       await set(fileName, blob);
       cachePhoto(fileName, blob);
     },
+    listPhotos: () => [...photos.keys()],
     hasPhoto: (fileName) => photos.has(fileName),
     getPhotoUri: (fileName) => photos.get(fileName)?.uri ?? '',
     appendPhoto(form, fieldName, fileName) {

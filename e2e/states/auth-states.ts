@@ -96,8 +96,9 @@ export const AUTH_STATES: ScreenState[] = [
     name: 'splash',
     user: 'none',
     async arrange(app) {
-      await app.page.route('**/*.ttf', () => {});
-      await app.page.reload({ waitUntil: 'domcontentloaded' });
+      // Start-up waits for the preview's photo storage, which never opens here.
+      await app.page.addInitScript('indexedDB.open = () => ({})');
+      await app.page.reload();
     },
   },
   {

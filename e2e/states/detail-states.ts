@@ -1,3 +1,4 @@
+import { SCENE_INDEXES } from '../support/scenes';
 import { failApi, scrollToText, selectRadio, stallApi, type ScreenState } from './screen-state';
 
 /** Opens the seeded report with the given status chip; `index` counts among several, as in `at`. */

@@ -7,6 +7,7 @@ import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { startApp } from '@/services/app-lifecycle';
+import { recordUnexpectedError } from '@/services/error-reporting';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
@@ -14,7 +15,10 @@ const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700B
 export function useStartup(): boolean {
   const { isSuccess, isFetching, error } = useQuery({
     queryKey: ['startup'],
-    queryFn: () => Promise.all([startApp(), loadAsync(FONTS)]).finally(hideSplashScreen),
+    queryFn: () =>
+      Promise.all([startApp(), loadAsync(FONTS).catch(recordUnexpectedError)]).finally(
+        hideSplashScreen,
+      ),
     networkMode: 'always',
     staleTime: 'static',
     gcTime: Infinity,

@@ -1,4 +1,4 @@
-import { isThisYear } from 'date-fns/isThisYear';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -12,6 +12,8 @@ const LOCALES: Record<Language, string> = {
   'zh-Hant': 'zh-Hant',
   fil: 'fil',
 };
+
+const MONTHS_WITHOUT_YEAR = 6;
 
 const FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -47,5 +49,6 @@ export function formatTime(isoDate: string): string {
 
 export function formatDateTime(isoDate: string): string {
   if (isToday(isoDate)) return i18n.t('common.todayAt', { time: formatTime(isoDate) });
-  return applyFormat(isoDate, isThisYear(isoDate) ? 'dayAndTime' : 'dateAndTime');
+  const needsYear = differenceInMonths(Date.now(), isoDate) >= MONTHS_WITHOUT_YEAR;
+  return applyFormat(isoDate, needsYear ? 'dateAndTime' : 'dayAndTime');
 }

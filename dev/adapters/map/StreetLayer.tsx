@@ -8,8 +8,7 @@ import { useStreets } from './useStreets';
 
 const STREET_WIDTH_DEGREES = 0.00008;
 const MIN_LABELLED_LENGTH = 70;
-const MIN_LABELLED_MAP_HEIGHT = 200;
-const LABEL_MARGIN = 30;
+const LABEL_MARGIN = { x: 20, y: 130 };
 
 interface Line {
   name: string;
@@ -19,13 +18,12 @@ interface Line {
 /** One label per street name, on its first block that is long enough and inside the map. */
 function getLabelTransforms(lines: Line[], { width, height }: Size): Map<string, string> {
   const transforms = new Map<string, string>();
-  if (height < MIN_LABELLED_MAP_HEIGHT) return transforms;
-
   for (const { name, points } of lines) {
     const [start, end] = [points[0], points.at(-1)];
     if (!start || !end || transforms.has(name)) continue;
     const [x, y] = [(start.x + end.x) / 2, (start.y + end.y) / 2];
-    const isInside = Math.min(x, y, width - x, height - y) > LABEL_MARGIN;
+    const isInside =
+      Math.min(x, width - x) > LABEL_MARGIN.x && Math.min(y, height - y) > LABEL_MARGIN.y;
     if (!isInside || Math.hypot(end.x - start.x, end.y - start.y) < MIN_LABELLED_LENGTH) continue;
     const angleDegrees = (Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI;
     transforms.set(name, `translate(${x} ${y}) rotate(${angleDegrees})`);

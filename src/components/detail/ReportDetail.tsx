@@ -45,6 +45,7 @@ export function ReportDetail({ report, onDeleted }: ReportDetailProps): ReactNod
 
   return (
     <PhotoPage
+      layout="regular"
       reportId={id}
       photo={report.photo}
       leadingAction={{

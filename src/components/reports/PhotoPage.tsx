@@ -15,11 +15,16 @@ import { StorageNotice } from '@/components/ui/StorageNotice';
 import type { PhotoReference } from '@/domain/report-view';
 import { usePalette } from '@/theme/color-scheme-context';
 
-const PHOTO_HEIGHT_RATIO = 0.19;
+/** The compact layout fits a whole draft above its Submit button. */
+const LAYOUTS = {
+  compact: { photoHeightRatio: 0.19, gapClass: 'gap-3' },
+  regular: { photoHeightRatio: 0.25, gapClass: 'gap-4' },
+};
 const MIN_PHOTO_HEIGHT = 140;
 const TOOLBAR_HEIGHT = 68;
 
 interface PhotoPageProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+  layout: keyof typeof LAYOUTS;
   reportId: string;
   photo: PhotoReference;
   photoLabel?: ReactNode;
@@ -32,6 +37,7 @@ interface PhotoPageProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrol
 
 /** The layout of Review and Report Detail: the photo under a toolbar, content, and a footer. */
 export function PhotoPage({
+  layout,
   reportId,
   photo,
   photoLabel,
@@ -46,7 +52,8 @@ export function PhotoPage({
   const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const photoHeight = Math.max(useWindowDimensions().height * PHOTO_HEIGHT_RATIO, MIN_PHOTO_HEIGHT);
+  const { photoHeightRatio, gapClass } = LAYOUTS[layout];
+  const photoHeight = Math.max(useWindowDimensions().height * photoHeightRatio, MIN_PHOTO_HEIGHT);
   const [isToolbarOverPhoto, setIsToolbarOverPhoto] = useState(true);
   const buttonVariant = isToolbarOverPhoto ? 'overlay' : 'surface';
 
@@ -91,7 +98,7 @@ export function PhotoPage({
           </View>
         </View>
         <Column
-          className="gap-3 pt-3.5"
+          className={clsx('pt-3.5', gapClass)}
           style={{ paddingBottom: (footer ? 0 : insets.bottom) + 20 }}
         >
           <StorageNotice />

@@ -32,6 +32,8 @@ export function ReportPhoto({
         accessibilityLabel={t('detail.photo')}
         recyclingKey={reportId}
         source={source}
+        // A disk copy of a local file would outlive its discarded draft.
+        cachePolicy={source?.headers ? 'disk' : 'memory'}
         contentFit={contentFit}
         transition={150}
         style={StyleSheet.absoluteFill}

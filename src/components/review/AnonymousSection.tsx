@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { EyeOff, TriangleAlert, User } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -16,14 +16,14 @@ export function AnonymousSection({ draft }: { draft: UnsentReport }): ReactNode 
 
   return (
     <>
-      <Card>
+      <View className="-mx-4 -my-1.5">
         <SwitchRow
           label={t('common.submitAnonymously')}
           icon={EyeOff}
           value={draft.anonymous}
           onChange={(anonymous) => setDraftAnonymous(draft.id, anonymous)}
         />
-      </Card>
+      </View>
       {!draft.anonymous && <Notice tone="neutral" icon={User} message={t('review.identified')} />}
       {draft.anonymous && service && requiresReporterContact(service) && (
         <Notice tone="warning" icon={TriangleAlert} message={t('review.anonymousParking')} />

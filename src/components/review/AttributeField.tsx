@@ -26,7 +26,7 @@ function SingleChoiceField({ attribute, value, onChange }: AttributeFieldProps):
       placeholder={t(attribute.required ? 'review.choose' : 'common.optional')}
       variant="answer"
       leading={
-        <Text color="textSecondary" className="max-w-[45%] py-2">
+        <Text color="textSecondary" className="max-w-[48%] py-2">
           {label}
         </Text>
       }
@@ -73,7 +73,7 @@ function TextAnswerField({ attribute, value = '', onChange }: AttributeFieldProp
   return (
     <View className="px-4">
       <View className="flex-row items-center gap-3">
-        <Text aria-hidden color="textSecondary" className="max-w-[45%] py-2">
+        <Text aria-hidden color="textSecondary" className="max-w-[48%] py-2">
           {label}
         </Text>
         <TextInput

@@ -48,6 +48,7 @@ export function DraftEditor({
 
   return (
     <PhotoPage
+      layout="compact"
       reportId={draft.id}
       photo={draft}
       photoLabel={

@@ -29,10 +29,10 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         ) : (
           <Logo size={diameter * 0.58} />
         )}
-        <View className="absolute -left-[22%] top-[78%] h-[9%] w-[94%] rounded-full bg-surfaceRaised" />
-        <View className="absolute left-[22%] top-[92%] h-[9%] w-full rounded-full bg-surfaceRaised" />
+        <View className="absolute -left-[22%] top-[78%] h-[9%] w-[94%] rounded-full bg-skeleton" />
+        <View className="absolute left-[22%] top-[92%] h-[9%] w-full rounded-full bg-skeleton" />
       </View>
-      <View className="w-full max-w-[290px] gap-2">
+      <View className="w-full max-w-[264px] gap-2">
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>

@@ -58,7 +58,8 @@ export function Select({
       variant === 'title' && selectedOption ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular,
     textAlign: variant === 'title' ? 'left' : 'right',
     paddingVertical: 16,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 8,
   } as const;
 
   const header = (

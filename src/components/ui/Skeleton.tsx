@@ -12,7 +12,7 @@ export function Skeleton({ className }: { className: string }): ReactNode {
 
   return (
     <Animated.View style={{ opacity }}>
-      <View className={clsx('bg-border', className)} />
+      <View className={clsx('bg-skeleton', className)} />
     </Animated.View>
   );
 }

@@ -29,7 +29,7 @@ export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps): Rea
         style={{ backgroundColor: trackColor[`${value}`] }}
       >
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           hitSlop={10}
           color={palette.white}
           thumbColor={palette.white}

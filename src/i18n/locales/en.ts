@@ -94,7 +94,7 @@ export const en = {
     steps: {
       title: 'How it works',
       photo: { title: 'Take a photo', message: 'Graffiti, trash, a pothole, a fallen branch.' },
-      draft: { title: 'Check the draft', message: 'We add the category, description and place.' },
+      draft: { title: 'Check the draft', message: 'We add the category, text and place.' },
       submit: { title: 'Tap Submit', message: '311 gets it, and you follow it here.' },
     },
   },
@@ -248,7 +248,7 @@ export const en = {
       all: 'No reports yet — take a photo to start.',
       not_sent: 'Everything has been sent.',
       open: 'You have no open reports.',
-      closed: 'None of your reports is closed yet.',
+      closed: 'No closed reports yet.',
     },
     showAll: 'Show all reports',
     guestTitle: 'Sign in to follow your reports.',
@@ -346,7 +346,7 @@ export const en = {
     districtBadge: 'D{{district}}',
     call: 'Call {{name}} at {{phone}}',
     email: 'Email {{name}} at {{email}}',
-    emptyTitle: 'No contacts match your search.',
+    emptyTitle: 'No matching contacts.',
     emptyMessage: 'Try a department, a last name or a district number.',
     showAll: 'Show all contacts',
     source: 'Public data from SF.gov and DataSF · {{from}} – {{to}}',
@@ -405,7 +405,7 @@ export const en = {
     fogline: {
       title: 'What Fogline keeps',
       message:
-        'Your email, settings, reports and photos, until you delete them. Location data is removed from photos on your phone. Photos you never submit leave our server after 24 hours.',
+        'Your email, settings, reports and photos, until you delete them. Location data is removed from photos before they leave your phone. Photos you never submit leave our server after 24 hours.',
     },
     google: {
       title: 'Maps and crash reports',

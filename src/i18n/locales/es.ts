@@ -418,7 +418,7 @@ export const es: Translation = {
     fogline: {
       title: 'Qué guarda Fogline',
       message:
-        'Tu correo, ajustes, reportes y fotos, hasta que los elimines. Los datos de ubicación se quitan de las fotos en tu teléfono. Las fotos que no envías se borran de nuestro servidor a las 24 horas.',
+        'Tu correo, ajustes, reportes y fotos, hasta que los elimines. Los datos de ubicación se quitan de las fotos antes de que salgan de tu teléfono. Las fotos que no envías se borran de nuestro servidor a las 24 horas.',
     },
     google: {
       title: 'Mapas e informes de fallas',
