@@ -5,7 +5,10 @@ import type { StatusRefresh } from '@/hooks/useStatusRefresh';
 import { usePalette } from '@/theme/color-scheme-context';
 
 /** A hook, not a component, because a scroll view clones the RefreshControl element itself. */
-export function useRefreshControl(refresh: StatusRefresh): ReactElement<RefreshControlProps> {
+export function useRefreshControl(
+  refresh: StatusRefresh,
+  topInset = 0,
+): ReactElement<RefreshControlProps> {
   const palette = usePalette();
 
   return (
@@ -14,6 +17,7 @@ export function useRefreshControl(refresh: StatusRefresh): ReactElement<RefreshC
       tintColor={palette.primary}
       colors={[palette.primary]}
       progressBackgroundColor={palette.surfaceRaised}
+      progressViewOffset={topInset}
       onRefresh={refresh.refreshStatuses}
     />
   );

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { requestStatusRefresh } from '@/api/reports';
@@ -13,10 +14,19 @@ export interface StatusRefresh {
 
 /** Reads statuses from the city: of one report, or of all when `reportId` is omitted. */
 export function useStatusRefresh(reportId?: string): StatusRefresh {
-  const { mutate, isPending } = useMutation({
+  // RefreshControl needs this in the render that follows the pull; `isPending` arrives later.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { mutate } = useMutation({
     mutationFn: () => requestStatusRefresh(reportId).then(refetchReports),
     onSuccess: () => AccessibilityInfo.announceForAccessibility(i18n.t('reports.checked')),
     onError: showErrorToast,
+    onSettled: () => setIsRefreshing(false),
   });
-  return { isRefreshing: isPending, refreshStatuses: () => mutate() };
+
+  function refreshStatuses(): void {
+    setIsRefreshing(true);
+    mutate();
+  }
+
+  return { isRefreshing, refreshStatuses };
 }

@@ -6,6 +6,8 @@ const FIXED_COLORS = {
   gradientEnd: '#FF5E2B',
   white: '#FFFFFF',
   black: '#000000',
+  // Android reads the text color "transparent" as unset, and draws the text in black.
+  invisible: '#FFFFFF00',
   scrim: '#0C0B0AB3',
   backdrop: '#00000099',
   shadow: '#1F0E0329',

@@ -37,7 +37,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
       </View>
       <TextInput
         aria-label={t('code.label')}
-        className="absolute inset-0 text-transparent outline-none"
+        className="absolute inset-0 text-invisible outline-none"
         autoFocus
         caretHidden
         autoComplete="one-time-code"

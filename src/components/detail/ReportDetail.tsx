@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AcceptedBanner } from '@/components/detail/AcceptedBanner';
 import { CityTicket } from '@/components/detail/CityTicket';
@@ -30,8 +31,9 @@ export function ReportDetail({ report, onDeleted }: ReportDetailProps): ReactNod
   const { id, status, stored } = report;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const category = useReportTitle(report);
-  const refreshControl = useRefreshControl(useStatusRefresh(stored?.id));
+  const refreshControl = useRefreshControl(useStatusRefresh(stored?.id), insets.top);
   const isJustAccepted = useSubmissionOutcome(status) === 'success';
 
   function createShareAction(number: string): IconAction {

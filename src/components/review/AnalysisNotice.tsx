@@ -17,7 +17,9 @@ export function AnalysisNotice({ draft }: { draft: UnsentReport }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const outcome = draft.analysis?.outcome;
-  useAnnouncement(outcome === 'drafted' ? t('review.analysisFinished') : null);
+  // On iOS this announcement would cut off that of a safety warning.
+  const hasSafetyWarning = draft.analysis?.isEmergency || draft.analysis?.hasPeople;
+  useAnnouncement(outcome === 'drafted' && !hasSafetyWarning ? t('review.analysisFinished') : null);
 
   if (outcome === 'no_problem') {
     return <Notice tone="warning" icon={ScanSearch} message={t('review.notices.no_problem')} />;
