@@ -46,13 +46,14 @@ export function clearDataOnSessionEnd(): void {
  */
 export async function restoreSession(): Promise<void> {
   const token = await getAdapters().tokenStore.getToken().catch(recordUnexpectedError);
-  const { user } = useAuthStore.getState();
+  const { user, isDeletionUnconfirmed } = useAuthStore.getState();
   if (user && token) {
     useAuthStore.setState({ token });
     return;
   }
+  // This also completes a sign-out or an account deletion that a termination interrupted.
+  if (user && isDeletionUnconfirmed) await removeUnsentData(user.id);
   if (user) clearSession();
-  // Also completes a sign-out that a termination interrupted.
   await clearSessionData().catch(recordUnexpectedError);
 }
 
