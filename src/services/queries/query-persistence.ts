@@ -17,7 +17,7 @@ function isPagedData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function keepNewestPages(data: unknown): unknown {
+export function keepNewestPages(data: unknown): unknown {
   if (!isPagedData(data)) return data;
   return {
     pages: data.pages.slice(0, PERSISTED_PAGE_COUNT),
