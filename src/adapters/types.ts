@@ -39,7 +39,7 @@ export interface MapMarker {
   id: string;
   position: Position;
   label: string;
-  /** Drawn with its center on `position`. Android redraws it only when its `key` changes. */
+  /** Drawn with its center on `position`. Android redraws it only when it is remounted. */
   icon: ReactElement;
   onPress?: () => void;
   onDragStart?: () => void;
