@@ -1,5 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { describe, expect, it } from 'vitest';
+import { deliveryAttempts } from '../../src/db/schema/reports.js';
 import { reconcileReports } from '../../src/modules/reports/delivery/reconcile-reports.js';
 import { waitForEmptyQueue } from '../support/delivery-jobs.js';
 import { startReportFixture } from '../support/report-fixture.js';
@@ -15,6 +16,7 @@ import {
   resubmitReport,
   syncCity,
   updateReportRow,
+  waitForReport,
 } from '../support/reports.js';
 import { waitUntil } from '../support/wait-until.js';
 
@@ -107,11 +109,22 @@ describe('after three attempts without a ticket', () => {
 
     expect(fakeCity.getTickets()).toMatchObject([{ token: result.cityToken }]);
   });
+
+  it('delivers the report without a listing when Retry is over 24 hours later', async () => {
+    const report = await exhaustAttempts();
+    await server.db.update(deliveryAttempts).set({ startedAt: subHours(new Date(), 25) });
+
+    await resubmitReport(user, report);
+
+    const { cityToken } = await waitForReport(user, report, { status: 'submitted' });
+    expect(fakeCity.getTickets()).toMatchObject([{ token: cityToken }]);
+  });
 });
 
 describe('the listing', () => {
   it.each([
     ['an error list with status 200', [{ code: 500, description: 'Error.' }]],
+    ['an unknown error format with status 200', [{ error: 'Search is unavailable.' }]],
     ['the same full page for every page number', Array(50).fill({ token: 'other' })],
   ])('causes no POST when it returns %s', async (_name, body) => {
     const report = await createUnconfirmedReport(fixture, 'accept_then_drop');
@@ -137,8 +150,9 @@ describe('the listing', () => {
     const [ticket] = fakeCity.getTickets();
     addOtherTickets(fakeCity, 120);
     fakeCity.setFaultSelector(({ query }) => {
-      if (query.page === '2' && ticket.status === 'open')
+      if (query.page === '2' && ticket.status === 'open') {
         fakeCity.closeTicket(ticket.token, 'duplicate');
+      }
       return 'ignored_page_size';
     });
 

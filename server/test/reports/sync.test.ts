@@ -105,6 +105,22 @@ it.each([null, 'ignored_page_size'] as const)(
   },
 );
 
+it('continues past a page that ends with an old request whose update time is malformed', async () => {
+  const report = await createSubmittedReport(user);
+  fakeCity.closeTicket(report.cityToken, 'resolved');
+  const records = addOtherTickets(fakeCity, 200).map((ticket) =>
+    formatTicket(ticket, fakeCity.url),
+  );
+  const malformedRecord = { requested_datetime: '2020-01-01T00:00:00Z', updated_datetime: 'today' };
+  fakeCity.setFaultSelector(({ query }) =>
+    query.page === '1' ? { status: 200, body: records.with(-1, malformedRecord) } : null,
+  );
+
+  await syncCity(server);
+
+  expect((await getReport(user, report)).cityStatus).toBe('closed');
+});
+
 it('stops paging at the cursor', async () => {
   addOtherTickets(fakeCity, 500, { requestedAt: subMinutes(new Date(), 30) });
 

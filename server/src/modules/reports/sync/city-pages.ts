@@ -1,12 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Open311Error } from '../../../clients/open311/open311-error.js';
 import type { CityRequest } from '../../../clients/open311/response-schemas.js';
-import type { Queryable } from '../../../db/database.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { readWithRetries } from '../../city/read-with-retries.js';
-import { adoptTickets } from '../delivery/adopt-tickets.js';
-import { storeOpenCityRequests } from '../nearby/open-request-repository.js';
-import { applyCityRequests } from './apply-city-requests.js';
 
 // The city may cap or ignore `page_size`, so only a page below its default size is the last one.
 const CITY_DEFAULT_PAGE_SIZE = 50;
@@ -32,9 +28,7 @@ export async function* readCityPages(
     }
     yield records;
 
-    const oldestUpdate = getUpdateTimes(records).at(-1);
-    if (records.length < CITY_DEFAULT_PAGE_SIZE) return;
-    if (oldestUpdate && oldestUpdate <= updatedAfter) return;
+    if (isLastPage(records, updatedAfter)) return;
     previousRecords = records;
   }
 }
@@ -55,6 +49,10 @@ export async function* readCompleteListing(
     const range = { requestedAfter, updatedAfter };
     for await (const records of readCityPages(dependencies, range, signal)) {
       pageCount += 1;
+      // An error in an unknown format parses as a short page, which would end the listing early.
+      if (records.length > 0 && records.every(isEmptyRecord)) {
+        throw new Open311Error('unreadable_body', `Page ${pageCount} has no readable record`);
+      }
       latestUpdate ??= getUpdateTimes(records)[0];
       yield records;
     }
@@ -63,13 +61,18 @@ export async function* readCompleteListing(
   }
 }
 
-function getUpdateTimes(records: CityRequest[]): Date[] {
-  return records.flatMap(({ updatedAt }) => updatedAt ?? []);
+function isLastPage(records: CityRequest[], updatedAfter: Date): boolean {
+  if (records.length < CITY_DEFAULT_PAGE_SIZE) return true;
+
+  // Compares two records, because a malformed update time is replaced by the earlier request time.
+  const lastUpdateTimes = getUpdateTimes(records).slice(-2);
+  return lastUpdateTimes.length > 0 && lastUpdateTimes.every((time) => time <= updatedAfter);
 }
 
-export async function applyCityPage(db: Queryable, records: CityRequest[]): Promise<void> {
-  // Adoption comes first: a ticket can be listed before the worker has stored its token.
-  await adoptTickets(db, records);
-  await applyCityRequests(db, records);
-  await storeOpenCityRequests(db, records);
+function isEmptyRecord({ id, token, description }: CityRequest): boolean {
+  return id === null && token === null && description === '';
+}
+
+function getUpdateTimes(records: CityRequest[]): Date[] {
+  return records.flatMap(({ updatedAt }) => updatedAt ?? []);
 }

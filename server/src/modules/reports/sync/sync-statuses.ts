@@ -2,7 +2,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { Dependencies } from '../../../dependencies.js';
 import { getCityState, updateCityState } from '../../city/city-state-repository.js';
 import { deleteExpiredCityRequests } from '../nearby/open-request-repository.js';
-import { applyCityPage, readCityPages } from './city-pages.js';
+import { applyCityPage } from './apply-city-page.js';
+import { readCityPages } from './city-pages.js';
 
 // Covers a difference between the clocks, and the delay before the city lists an update.
 const CURSOR_OVERLAP_MINUTES = 2;
