@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
+import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../src/db/database.js';
 import { photos } from '../../src/db/schema/photos.js';
 import { reports, statusEvents } from '../../src/db/schema/reports.js';
 import { users } from '../../src/db/schema/users.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { encodePhoto } from '../../src/modules/photos/encode-photo.js';
+import type { PhotoStorage } from '../../src/modules/photos/photo-storage.js';
 import { createCorrelationId } from '../../src/modules/reports/delivery/city-description.js';
 import type { EnqueueJob } from '../../src/modules/reports/delivery/delivery-queue.js';
 import { findFakeService } from '../fake-city/services.js';
@@ -16,7 +18,7 @@ import { SAMPLE_REPORTS, type SampleReport } from './sample-reports.js';
 
 export const SEED_EMAIL = 'pat@example.org';
 
-interface SeedContext extends Pick<Dependencies, 'geocoder' | 'photoStorage'> {
+interface SeedContext extends Pick<Dependencies, 'geocoder'> {
   transaction: Queryable;
   enqueueJob: EnqueueJob;
   userId: string;
@@ -35,6 +37,7 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
     const context = { ...dependencies, transaction, enqueueJob, userId: user.id };
     for (const sample of SAMPLE_REPORTS) await insertSampleReport(context, sample);
   });
+  await writeMissingScenePhotos(dependencies.db, dependencies.photoStorage);
 }
 
 async function insertSampleReport(context: SeedContext, sample: SampleReport): Promise<void> {
@@ -43,6 +46,9 @@ async function insertSampleReport(context: SeedContext, sample: SampleReport): P
   const service = scene && findFakeService(scene.serviceCode);
   if (!service) throw new Error(`No fake service matches sceneName "${sample.sceneName}"`);
 
+  const photoId = randomUUID();
+  await transaction.insert(photos).values({ id: photoId, userId, isPublic: true });
+
   const reportId = randomUUID();
   const createdAt = subHours(new Date(), sample.ageHours);
   const history = createStatusHistory(sample.outcome, createdAt);
@@ -50,7 +56,7 @@ async function insertSampleReport(context: SeedContext, sample: SampleReport): P
   await transaction.insert(reports).values({
     id: reportId,
     userId,
-    photoId: await insertScenePhoto(context, scene.name),
+    photoId,
     serviceCode: service.code,
     serviceName: service.name,
     description: scene.descriptions.en,
@@ -64,14 +70,21 @@ async function insertSampleReport(context: SeedContext, sample: SampleReport): P
     ...latestStatus,
     cityUpdatedAt,
   });
-  for (const event of history)
+  for (const event of history) {
     await transaction.insert(statusEvents).values({ reportId, ...event });
+  }
 }
 
-async function insertScenePhoto(context: SeedContext, sceneName: string): Promise<string> {
-  const { transaction, photoStorage, userId } = context;
-  const id = randomUUID();
-  await transaction.insert(photos).values({ id, userId, isPublic: true });
-  await photoStorage.writePhoto(id, await encodePhoto(await readScenePhoto(sceneName)));
-  return id;
+/** Runs at every start, because checkouts share the database but not the photo directory. */
+async function writeMissingScenePhotos(db: Queryable, photoStorage: PhotoStorage): Promise<void> {
+  for (const scene of SCENES) {
+    const rows = await db
+      .select({ photoId: reports.photoId })
+      .from(reports)
+      .where(eq(reports.description, scene.descriptions.en));
+    for (const { photoId } of rows) {
+      if (await photoStorage.hasPhoto(photoId)) continue;
+      await photoStorage.writePhoto(photoId, await encodePhoto(await readScenePhoto(scene.name)));
+    }
+  }
 }

@@ -44,6 +44,7 @@ async function buildTicket(
   report: ReportRow,
   user: User,
 ): Promise<NewTicket> {
+  const hasPhoto = await photoStorage.hasPhoto(report.photoId);
   const description = buildCityDescription(report).text;
   const form = encodeSubmissionForm({
     ...report,
@@ -66,6 +67,6 @@ async function buildTicket(
     requestedAt: report.createdAt,
     updatedAt: report.cityUpdatedAt ?? report.createdAt,
     fields: querystring.parse(form.toString()),
-    photo: await photoStorage.readPhoto(report.photoId, 'full'),
+    photo: hasPhoto ? await photoStorage.readPhoto(report.photoId, 'full') : null,
   };
 }

@@ -1,5 +1,5 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startFakeCity } from '../../dev/fake-city/fake-city.js';
 import { seedDatabase } from '../../dev/seed/seed-database.js';
 import { seedFakeCity } from '../../dev/seed/seed-fake-city.js';
@@ -8,7 +8,7 @@ import { users } from '../../src/db/schema/users.js';
 import { createSession } from '../../src/modules/auth/session-service.js';
 import { CLOSURE_REASONS } from '../../src/modules/reports/closure-reason.js';
 import type { Report } from '../../src/modules/reports/report-schemas.js';
-import { syncStatuses } from '../../src/modules/reports/sync/sync-statuses.js';
+import { syncCity } from '../support/reports.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -76,8 +76,35 @@ it("adds one open pothole near the preview's device position", async () => {
   const query = { lat: 37.7604, lng: -122.4216, serviceCode: 'input:Pothole & Street Issues' };
 
   await seedFakeCity(server.dependencies, server.environment.fakeCity);
-  await syncStatuses(server.dependencies, new AbortController().signal);
+  await syncCity(server);
 
   const { body } = await api.get('/nearby-requests').query(query);
   expect(body.items).toHaveLength(1);
+});
+
+describe('a database whose photo files are in another checkout', () => {
+  async function deleteSubmittedPhoto() {
+    const report = (await listReports()).find(({ status }) => status === 'submitted')!;
+    await server.dependencies.photoStorage.deletePhoto(report.photoId);
+    return report;
+  }
+
+  it('gets the photo of a sample report again', async () => {
+    const { photoId } = await deleteSubmittedPhoto();
+
+    await seedDatabase(server.dependencies);
+
+    expect((await api.get(`/photos/${photoId}`)).status).toBe(200);
+  });
+
+  it('gets its ticket restored without the photo', async () => {
+    const { fakeCity } = server.environment;
+    const { cityToken } = await deleteSubmittedPhoto();
+
+    await seedFakeCity(server.dependencies, fakeCity);
+
+    expect(fakeCity.getTickets()).toContainEqual(
+      expect.objectContaining({ token: cityToken, photo: null }),
+    );
+  });
 });
