@@ -52,6 +52,19 @@ it('stores a request id that the city returns at once', async () => {
   expect(report.cityRequestId).toBe(fakeCity.getTickets()[0].id);
 });
 
+it.each([
+  [
+    'the English text of an unedited draft',
+    { aiDescription: REPORT_FIELDS.description, englishDescription: 'A tagged wall.' },
+    'English: A tagged wall.',
+  ],
+  ['the earlier request', { previousCityRequestId: '2020001' }, 'Earlier request: 2020001'],
+])("adds %s to the ticket's description", async (_name, fields, expectedText) => {
+  await createSubmittedReport(user, fields);
+
+  expect(fakeCity.getTickets()[0].description).toContain(expectedText);
+});
+
 it('lets the city fetch the photo during the POST', async () => {
   const report = await createSubmittedReport(user);
 

@@ -11,6 +11,12 @@ export async function waitForEmptyQueue(server: TestServer) {
   await waitUntil(async () => (await countDeliveryJobs(server)) === 0);
 }
 
+/** Answers the POSTs that the fake city is holding, and waits until their outcomes are stored. */
+export async function finishHangingPosts(server: TestServer) {
+  server.environment.fakeCity.releaseHangingCalls();
+  await waitForEmptyQueue(server);
+}
+
 /** Waits until every delivery job that is due has run. */
 export async function waitForIdleWorkers(server: TestServer) {
   await waitUntil(async () => (await countDeliveryJobs(server, sql`start_after <= now()`)) === 0);
