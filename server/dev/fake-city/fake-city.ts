@@ -39,7 +39,7 @@ export interface FakeCity extends TicketStore {
   setFaultSelector: (selectFault: FaultSelector) => void;
   /** Answers the calls that `hang` and `accept_then_hang` are holding. */
   releaseHangingCalls: () => void;
-  /** Forgets all tickets and calls. */
+  /** Deletes all tickets and calls. */
   clearRecords: () => void;
   close: () => Promise<void>;
 }

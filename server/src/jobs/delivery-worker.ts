@@ -29,6 +29,6 @@ export function startDeliveryWorker(dependencies: Dependencies): PollingLoop {
     runIteration: runNextJob,
     onError: (error) => logger.error({ err: error }, 'Delivery queue operation failed'),
   });
-  deliveryQueue.addCommitListener(loop.wake);
+  deliveryQueue.addCommitListener(loop.skipDelay);
   return loop;
 }

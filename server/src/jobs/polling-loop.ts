@@ -8,8 +8,8 @@ interface PollingLoopOptions {
 }
 
 export interface PollingLoop {
-  /** Skips the current or next wait. */
-  wake: () => void;
+  /** Skips the current or next delay. */
+  skipDelay: () => void;
   /** Resolves when the current iteration has ended. */
   stop: () => Promise<void>;
 }
@@ -19,23 +19,24 @@ export function startPollingLoop({
   runIteration,
   onError,
 }: PollingLoopOptions): PollingLoop {
-  const shutdown = new AbortController();
-  let wait = new AbortController();
+  const stopController = new AbortController();
+  let delayController = new AbortController();
 
   async function runLoop(): Promise<void> {
-    while (!shutdown.signal.aborted) {
-      wait = new AbortController();
-      const hasMoreWork = await runIteration(shutdown.signal).catch(onError);
-      if (!hasMoreWork) await delay(intervalMs, undefined, { signal: wait.signal }).catch(() => {});
+    while (!stopController.signal.aborted) {
+      delayController = new AbortController();
+      const hasMoreWork = await runIteration(stopController.signal).catch(onError);
+      if (!hasMoreWork)
+        await delay(intervalMs, undefined, { signal: delayController.signal }).catch(() => {});
     }
   }
   const completion = runLoop();
 
   return {
-    wake: () => wait.abort(),
+    skipDelay: () => delayController.abort(),
     stop() {
-      shutdown.abort();
-      wait.abort();
+      stopController.abort();
+      delayController.abort();
       return completion;
     },
   };

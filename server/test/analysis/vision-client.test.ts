@@ -20,12 +20,12 @@ async function createClient(handler: RequestHandler, timeoutMs?: number) {
   return { client: createVisionClient(config, timeoutMs), requests };
 }
 
-function answerWith(content: string | null, finishReason?: string): RequestHandler {
+function createAnswerHandler(content: string | null, finishReason?: string): RequestHandler {
   return (_request, response) => response.json(createChatCompletion(content, finishReason));
 }
 
 it('calls the configured endpoint and model with the key', async () => {
-  const { client, requests } = await createClient(answerWith('{}'));
+  const { client, requests } = await createClient(createAnswerHandler('{}'));
 
   await client.generateJson(REQUEST);
 
@@ -35,7 +35,7 @@ it('calls the configured endpoint and model with the key', async () => {
 });
 
 it('sends the prompts with the photo inline', async () => {
-  const { client, requests } = await createClient(answerWith('{}'));
+  const { client, requests } = await createClient(createAnswerHandler('{}'));
 
   await client.generateJson(REQUEST);
 
@@ -47,7 +47,7 @@ it('sends the prompts with the photo inline', async () => {
 });
 
 it('sends outputSchema as a strict JSON schema', async () => {
-  const { client, requests } = await createClient(answerWith('{}'));
+  const { client, requests } = await createClient(createAnswerHandler('{}'));
 
   await client.generateJson(REQUEST);
 
@@ -64,16 +64,16 @@ it('sends outputSchema as a strict JSON schema', async () => {
 it.each(['{"color":"red"}', '```json\n{"color":"red"}\n```'])(
   'parses the answer %j',
   async (content) => {
-    const { client } = await createClient(answerWith(content));
+    const { client } = await createClient(createAnswerHandler(content));
 
     expect(await client.generateJson(REQUEST)).toEqual({ color: 'red' });
   },
 );
 
 it.each([
-  ['prose', answerWith('The color is red.')],
-  ['truncated JSON', answerWith('{"color":"r', 'length')],
-  ['a refusal', answerWith(null, 'content_filter')],
+  ['prose', createAnswerHandler('The color is red.')],
+  ['truncated JSON', createAnswerHandler('{"color":"r', 'length')],
+  ['a refusal', createAnswerHandler(null, 'content_filter')],
 ])('rejects %s', async (_kind, handler) => {
   const { client } = await createClient(handler);
 

@@ -35,7 +35,7 @@ const ACTIONS = {
   postReport: (submission) =>
     Promise.all([postReport(user, submission), postReport(user, submission)]),
   refuseConnections: () => fakeCity.setFault('refuse_connections'),
-  loseJobs: () => deleteWaitingJobs(server),
+  deleteJobs: () => deleteWaitingJobs(server),
   async advanceTime() {
     await server.db
       .update(reports)

@@ -20,7 +20,7 @@ async function getNearbyRequests() {
   return response.body.items;
 }
 
-it('answers from the last sync, with no city call', async () => {
+it('answers from the last sync without a city call', async () => {
   const [ticket] = addOtherTickets(fakeCity, 1, { lat: lat + 0.0003, address: '760 Valencia St' });
   await syncCity(server);
   fakeCity.clearRecords();
@@ -42,8 +42,9 @@ it('answers from the last sync, with no city call', async () => {
 });
 
 it('lists the five nearest requests, nearest first', async () => {
-  for (const offset of [6, 1, 5, 2, 4, 3])
+  for (const offset of [6, 1, 5, 2, 4, 3]) {
     addOtherTickets(fakeCity, 1, { lat: lat + offset / 10_000 });
+  }
   await syncCity(server);
 
   const items = await getNearbyRequests();

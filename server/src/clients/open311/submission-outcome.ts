@@ -35,8 +35,9 @@ export function classifySubmissionResponse(response: CityResponse): SubmissionOu
   const { status } = response;
   if (status < 300) {
     const ticket = singleCityRequestSchema.safeParse(response.json).data;
-    if (ticket?.id || ticket?.token)
+    if (ticket?.id || ticket?.token) {
       return { kind: 'accepted', id: ticket.id, token: ticket.token };
+    }
   }
   if (status === 429) return { kind: 'not_processed', retryAfterMs: response.retryAfterMs };
   if (status === 401 || status === 403) {
@@ -48,7 +49,7 @@ export function classifySubmissionResponse(response: CityResponse): SubmissionOu
   return { kind: 'unconfirmed' };
 }
 
-/** Returns the city's words from a JSON error list or a plain-text body, and null for markup. */
+/** Returns the message of a JSON error list or a plain-text body, and null for markup. */
 function getErrorMessage({ json, text }: CityResponse): string | null {
   const errors = errorListSchema.safeParse(json).data ?? [];
   const isPlainText = json === undefined && !text.trimStart().startsWith('<');

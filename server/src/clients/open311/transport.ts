@@ -8,7 +8,7 @@ export interface CityResponse {
   text: string;
   /** Undefined when the body is not JSON. */
   json: unknown;
-  /** The wait that a 429 response asks for; 0 for any other status. */
+  /** The Retry-After delay of a 429 response; 0 for any other status. */
   retryAfterMs: number;
 }
 

@@ -43,7 +43,10 @@ export async function getOwnReport(
   selector: ReportSelector,
 ): Promise<Report> {
   const [report] = await findOwnReports(dependencies, userId, selector);
-  if (!report) throw new HttpError(404, 'not_found', 'This user has no such report');
+  if (!report) {
+    const message = `No report of this user matches ${JSON.stringify(selector)}`;
+    throw new HttpError(404, 'not_found', message);
+  }
   return report;
 }
 

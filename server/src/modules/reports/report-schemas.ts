@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { IDENTIFIER_MAX_LENGTH } from '../../clients/open311/field-schemas.js';
 import inputLimits from '../../data/input-limits.json' with { type: 'json' };
 import {
   cityStatusEnum,
@@ -7,7 +8,6 @@ import {
 } from '../../db/schema/reports.js';
 import { dateTimeSchema, latitudeSchema, longitudeSchema, uuidSchema } from '../../http/schemas.js';
 import { createSingleLineSchema, createTextSchema } from '../../http/text-schemas.js';
-import { IDENTIFIER_MAX_LENGTH } from '../../clients/open311/field-schemas.js';
 import { attributeValuesSchema } from '../service-types/service-type-schemas.js';
 
 const { descriptionMinLength, descriptionMaxLength } = inputLimits;

@@ -90,7 +90,7 @@ async function validateContent(
 ): Promise<ReportContent> {
   const { serviceCode, lat, lng } = submission;
   if (!isInsideCity({ lat, lng })) {
-    throw new HttpError(422, 'outside_city', 'lat and lng are outside San Francisco');
+    throw new HttpError(422, 'outside_city', `lat ${lat}, lng ${lng} is outside San Francisco`);
   }
   const serviceType = await findServiceType(db, serviceCode);
   if (!serviceType) {

@@ -27,8 +27,9 @@ export function validateAttributes(
   }
 
   const errors = Object.entries(fields).map((entry) => entry.join(': '));
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new HttpError(422, 'invalid_attributes', errors.join('; '), { fields });
+  }
   return attributes;
 }
 

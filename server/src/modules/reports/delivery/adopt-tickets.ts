@@ -3,7 +3,7 @@ import type { CityRequest } from '../../../clients/open311/response-schemas.js';
 import type { Queryable } from '../../../db/database.js';
 import { deliveryAttempts, reports } from '../../../db/schema/reports.js';
 import { getDistanceMeters } from '../../geocoding/coordinates.js';
-import { hasTicketIn } from '../sync/apply-city-requests.js';
+import { buildTicketCondition } from '../sync/apply-city-requests.js';
 import { getMatchKeys } from './city-description.js';
 import { markReportSubmitted } from './transitions.js';
 
@@ -29,8 +29,8 @@ export async function adoptTickets(db: Queryable, records: CityRequest[]): Promi
   for (const { record, matchKeys } of tickets) {
     if (!matchKeys.some((key) => attemptedKeys.has(key))) continue;
     const reportId = await findAttemptedReportId(db, record, matchKeys);
-    const isOwned = (await db.$count(reports, hasTicketIn([record]))) > 0;
-    if (reportId && !isOwned) await markReportSubmitted(db, reportId, record);
+    const isAssigned = (await db.$count(reports, buildTicketCondition([record]))) > 0;
+    if (reportId && !isAssigned) await markReportSubmitted(db, reportId, record);
   }
 }
 

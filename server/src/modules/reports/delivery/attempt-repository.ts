@@ -17,7 +17,7 @@ interface UnconfirmedReport {
 
 export async function listUnconfirmedReports(db: Queryable): Promise<UnconfirmedReport[]> {
   const { startedAt, matchKey } = deliveryAttempts;
-  // A report has no attempt if its worker died while it stored a definite outcome.
+  // A report has no attempt if its worker crashed while it stored a definite outcome.
   return db
     .select({
       id: reports.id,

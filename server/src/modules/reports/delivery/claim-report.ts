@@ -15,7 +15,7 @@ export interface Claim {
 
 /**
  * Moves the job's report from 'queued' to 'posting' and records the attempt. This is committed
- * before the POST, so a worker that dies leaves evidence that a ticket may exist.
+ * before the POST, so after a crash the attempt still records that a ticket may exist.
  */
 export function claimReport(
   { db, config }: Dependencies,

@@ -3,10 +3,11 @@ import { reports } from '../../../db/schema/reports.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { markReportsUnconfirmed, requeueReport } from './transitions.js';
 
-/** Resumes the reports whose worker died or lost the database, and those whose job is gone. */
+/** Marks expired claims as unconfirmed, and requeues overdue reports that have no waiting job. */
 export async function recoverDeliveries(dependencies: Dependencies): Promise<void> {
   const { db, config, deliveryQueue } = dependencies;
-  await markReportsUnconfirmed(dependencies, [lte(reports.dueAt, new Date())]);
+  const isClaimExpired = lte(reports.dueAt, new Date());
+  await markReportsUnconfirmed(dependencies, [isClaimExpired]);
 
   const isQueued = eq(reports.deliveryState, 'queued');
   const overdueReports = await db

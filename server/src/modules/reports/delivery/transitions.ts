@@ -3,8 +3,8 @@ import type { Queryable } from '../../../db/database.js';
 import { deliveryAttempts, type ReportRow, reports } from '../../../db/schema/reports.js';
 import type { Dependencies } from '../../../dependencies.js';
 
-// Each transition is one conditional UPDATE. `conditions` state what the caller knows about the
-// report, so a caller with outdated knowledge changes nothing.
+// Each transition is one conditional UPDATE. `conditions` describe the state that the caller
+// expects, so the UPDATE matches no row if the report has changed since the caller read it.
 export type Conditions = [SQL, ...SQL[]];
 
 /** A ticket is proof of delivery, so this transition applies in every other state. */
@@ -42,7 +42,7 @@ export async function markReportFailed(
     .where(and(...conditions));
 }
 
-/** Starts the reconcile window. */
+/** Starts the reconcile window of the 'posting' reports that meet `conditions`. */
 export async function markReportsUnconfirmed(
   { db, config }: Dependencies,
   conditions: Conditions,
@@ -57,7 +57,7 @@ export async function markReportsUnconfirmed(
     .where(and(eq(reports.deliveryState, 'posting'), ...conditions));
 }
 
-/** Gives the report a new job, which starts after `delayMs`. Its deferral count never drops. */
+/** Assigns a new job, which starts after `delayMs`. Its deferral count never decreases. */
 export async function requeueReport(
   { deliveryQueue }: Dependencies,
   conditions: Conditions,

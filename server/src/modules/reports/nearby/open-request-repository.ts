@@ -22,8 +22,9 @@ export async function storeOpenCityRequests(db: Queryable, records: CityRequest[
 
   await db.transaction(async (transaction) => {
     await transaction.delete(openCityRequests).where(inArray(openCityRequests.cityRequestId, ids));
-    if (rows.length > 0)
+    if (rows.length > 0) {
       await transaction.insert(openCityRequests).values(rows).onConflictDoNothing();
+    }
   });
 }
 

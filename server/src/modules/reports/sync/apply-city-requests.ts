@@ -19,7 +19,7 @@ interface Match {
 }
 
 /** The SQL condition that a report's ticket is one of `records`. */
-export function hasTicketIn(records: CityRequest[]): SQL | undefined {
+export function buildTicketCondition(records: CityRequest[]): SQL | undefined {
   const ids = records.flatMap(({ id }) => id ?? []);
   const tokens = records.flatMap(({ token }) => token ?? []);
   return or(inArray(reports.cityRequestId, ids), inArray(reports.cityToken, tokens));
@@ -34,7 +34,7 @@ export async function applyCityRequests(db: Queryable, records: CityRequest[]): 
     const lockedReports = await transaction
       .select(TICKET_COLUMNS)
       .from(reports)
-      .where(hasTicketIn(records))
+      .where(buildTicketCondition(records))
       .orderBy(reports.id)
       .for('no key update');
     const matches = lockedReports.flatMap((report): Match[] => {
