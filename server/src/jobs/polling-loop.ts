@@ -26,8 +26,10 @@ export function startPollingLoop({
     while (!stopController.signal.aborted) {
       delayController = new AbortController();
       const hasMoreWork = await runIteration(stopController.signal).catch(onError);
-      if (!hasMoreWork)
-        await delay(intervalMs, undefined, { signal: delayController.signal }).catch(() => {});
+      if (hasMoreWork) continue;
+
+      // The promise rejects when its signal aborts, which only ends the delay.
+      await delay(intervalMs, undefined, { signal: delayController.signal }).catch(() => {});
     }
   }
   const completion = runLoop();
