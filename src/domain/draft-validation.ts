@@ -8,7 +8,7 @@ import type { UnsentReport } from '@/domain/unsent-report';
 type LocationError = 'pin_missing' | 'pin_unconfirmed' | 'outside_city';
 type DescriptionError = 'description_missing' | 'description_too_short' | 'description_too_long';
 
-export type DraftError =
+type DraftError =
   | LocationError
   | DescriptionError
   | 'fields_missing'

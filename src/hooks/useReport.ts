@@ -13,7 +13,7 @@ import {
   updateCachedReport,
 } from '@/services/queries/report-cache';
 
-export type ReportLookup =
+type ReportLookup =
   | { state: 'found'; report: ReportView }
   | { state: 'loading' | 'not_found' | 'unavailable'; report?: undefined; reload: () => void };
 

@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -9,7 +10,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { startApp } from '@/services/app-lifecycle';
 import { recordUnexpectedError } from '@/services/error-reporting';
 
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};
 
 /** Starts the app once. A failure is thrown to the error boundary, whose reset tries again. */
 export function useStartup(): boolean {

@@ -6,7 +6,7 @@ import type { Projection, Size } from './projection';
 /** Bounds are rounded outward to this grid, so that a small pan needs no new request. */
 const CELLS_PER_DEGREE = 200;
 
-export interface Street {
+interface Street {
   name: string;
   points: [lng: number, lat: number][];
 }

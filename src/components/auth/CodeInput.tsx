@@ -27,7 +27,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
           <View
             key={index}
             className={clsx(
-              'min-h-[62px] flex-1 items-center justify-center rounded-input bg-surface',
+              'min-h-[62px] flex-1 items-center justify-center rounded-thumbnail bg-surface',
               index === code.length && !hasError ? 'border-2 border-primary' : idleBorderClasses,
             )}
           >

@@ -19,7 +19,7 @@ export function WelcomeHero(): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <View className="min-h-[230px] grow" style={{ paddingTop: insets.top + 16 }}>
+    <View className="min-h-[208px] grow" style={{ paddingTop: insets.top + 16 }}>
       <Image
         accessibilityLabel=""
         source={ILLUSTRATIONS[colorScheme]}

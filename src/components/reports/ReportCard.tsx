@@ -17,7 +17,8 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
   const navigation = useNavigation();
   const title = useReportTitle(report);
   const status = getDisplayStatus(report);
-  const details = joinDetails([report.address?.address, formatDateTime(report.createdAt)]);
+  const address = report.address?.address;
+  const date = formatDateTime(report.createdAt);
 
   function openReport(): void {
     if (status === 'draft') navigation.navigate('Review', { draftIds: [report.id] });
@@ -27,7 +28,7 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={[title, details, t(`status.${status}`)].join(', ')}
+      aria-label={[title, joinDetails([address, date]), t(`status.${status}`)].join(', ')}
       className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2 active:opacity-70"
       onPress={openReport}
     >
@@ -36,9 +37,16 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
       </View>
       <View className="flex-1">
         <Text variant="callout">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {details}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-1">
+          {address && (
+            <Text variant="caption" color="textSecondary" className="shrink">
+              {address} ·
+            </Text>
+          )}
+          <Text variant="caption" color="textSecondary" className="shrink">
+            {date}
+          </Text>
+        </View>
         <View className="mt-1.5 flex-row">
           <StatusChip status={status} />
         </View>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import limits from '@/data/input-limits.json';
 import type { AttributeValues, ServiceAttribute } from '@/domain/api-types';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { translateCityTerm } from '@/i18n/city-terms';
 
 interface AttributeFieldProps {
@@ -18,25 +20,34 @@ interface AttributeFieldProps {
 
 function SingleChoiceField({ attribute, value, onChange }: AttributeFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const label = translateCityTerm(attribute.description);
+  const selectProps = {
+    label,
+    placeholder: t(attribute.required ? 'review.choose' : 'common.optional'),
+    options: attribute.values.map(({ key, name }) => ({
+      value: key,
+      label: translateCityTerm(name),
+    })),
+    value: value?.toString() ?? null,
+    onChange,
+  };
+  const question = (
+    <Text
+      aria-hidden
+      color="textSecondary"
+      className={isNarrow ? '-mb-3 px-4 pt-3' : 'max-w-[48%] py-2'}
+    >
+      {label}
+    </Text>
+  );
 
+  if (!isNarrow) return <Select {...selectProps} leading={question} textAlign="right" />;
   return (
-    <Select
-      label={label}
-      placeholder={t(attribute.required ? 'review.choose' : 'common.optional')}
-      variant="answer"
-      leading={
-        <Text color="textSecondary" className="max-w-[48%] py-2">
-          {label}
-        </Text>
-      }
-      options={attribute.values.map(({ key, name }) => ({
-        value: key,
-        label: translateCityTerm(name),
-      }))}
-      value={value?.toString() ?? null}
-      onChange={onChange}
-    />
+    <>
+      {question}
+      <Select {...selectProps} />
+    </>
   );
 }
 
@@ -68,18 +79,23 @@ function MultipleChoiceField({ attribute, value = [], onChange }: AttributeField
 
 function TextAnswerField({ attribute, value = '', onChange }: AttributeFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const label = translateCityTerm(attribute.description);
 
   return (
     <View className="px-4">
-      <View className="flex-row items-center gap-3">
-        <Text aria-hidden color="textSecondary" className="max-w-[48%] py-2">
+      <View className={isNarrow ? 'flex-col' : 'flex-row items-center gap-3'}>
+        <Text
+          aria-hidden
+          color="textSecondary"
+          className={isNarrow ? '-mb-3 pt-3' : 'max-w-[48%] py-2'}
+        >
           {label}
         </Text>
         <TextInput
           label={label}
           placeholder={t(attribute.required ? 'common.required' : 'common.optional')}
-          className="min-h-[53px] flex-1 text-right"
+          className={clsx('min-h-[53px]', !isNarrow && 'flex-1 text-right')}
           inputMode={attribute.datatype === 'number' ? 'decimal' : 'text'}
           autoCorrect={false}
           maxLength={limits.attributeMaxLength}

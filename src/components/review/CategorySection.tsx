@@ -58,7 +58,7 @@ export function CategorySection({ draft }: { draft: UnsentReport }): ReactNode {
           <Select
             label={t('review.category')}
             placeholder={t('review.chooseCategory')}
-            variant="title"
+            weight="semibold"
             leading={<CategoryIcon serviceName={selectedService?.name} />}
             options={services.map(({ code, name, keywords }) => ({
               value: code,

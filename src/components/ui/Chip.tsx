@@ -28,7 +28,7 @@ export function Chip({ label, role = 'radio', isSelected, onPress }: ChipProps):
     >
       <View
         className={clsx(
-          'min-h-[38px] justify-center rounded-full border px-3.5 py-1',
+          'min-h-[38px] justify-center rounded-full border px-3 py-1',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
         )}
       >

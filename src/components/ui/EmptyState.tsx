@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   const diameter = Math.min(160, height * 0.19);
 
   return (
-    <View className="grow items-center justify-center gap-5 px-5 py-6">
+    <View className="grow items-center justify-center gap-4 px-5 py-2">
       <View
         className="items-center justify-center rounded-full bg-primaryContainer"
         style={{ width: diameter, height: diameter, paddingBottom: diameter * 0.1 }}

@@ -24,8 +24,9 @@ interface SelectProps {
   options: (Option & { keywords?: string[] })[];
   value: string | null;
   /** Drawn before the value: an icon, or the question that the value answers. */
-  leading: ReactElement;
-  variant: 'title' | 'answer';
+  leading?: ReactElement;
+  weight?: keyof typeof FONT_FAMILIES;
+  textAlign?: 'left' | 'right';
   onChange: (value: string) => void;
 }
 
@@ -35,7 +36,8 @@ export function Select({
   options,
   value,
   leading,
-  variant,
+  weight = 'regular',
+  textAlign = 'left',
   onChange,
 }: SelectProps): ReactNode {
   const { t } = useTranslation();
@@ -54,9 +56,8 @@ export function Select({
     fontSize,
     lineHeight,
     color: selectedOption ? palette.text : palette.textSecondary,
-    fontFamily:
-      variant === 'title' && selectedOption ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular,
-    textAlign: variant === 'title' ? 'left' : 'right',
+    fontFamily: FONT_FAMILIES[selectedOption ? weight : 'regular'],
+    textAlign,
     paddingVertical: 16,
     paddingLeft: 12,
     paddingRight: 8,
@@ -110,7 +111,7 @@ export function Select({
           </Text>
         ),
       }}
-      renderLeftIcon={() => leading}
+      renderLeftIcon={() => leading ?? null}
       renderRightIcon={() => <Icon glyph={ChevronDown} color="textSecondary" />}
       renderInputSearch={() => header}
       renderItem={(option: Option) => (

@@ -1,17 +1,22 @@
 import { clsx } from 'clsx';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+
+const styles = css.create({
+  pulse: {
+    animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0.45 } }),
+    animationDuration: 800,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+});
 
 export function Skeleton({ className }: { className: string }): ReactNode {
-  const opacity = useSharedValue(1);
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
-  }, [opacity]);
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <Animated.View style={{ opacity }}>
+    <Animated.View style={isMotionReduced ? undefined : styles.pulse}>
       <View className={clsx('bg-skeleton', className)} />
     </Animated.View>
   );

@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     <Screen isFullBleed>
       <FormScrollView bounces={false}>
         <WelcomeHero />
-        <Column className="gap-3" style={{ paddingBottom: insets.bottom + 20 }}>
+        <Column className="gap-3 bg-background" style={{ paddingBottom: insets.bottom + 20 }}>
           <Text role="heading" variant="display">
             {t(isGuest ? 'welcome.guestTitle' : 'welcome.title')}
           </Text>
