@@ -34,7 +34,7 @@ export interface ServerOptions {
   httpServer?: Server;
 }
 
-export interface RunningServer {
+interface RunningServer {
   dependencies: Dependencies;
   stop: () => Promise<void>;
 }

@@ -7,15 +7,20 @@ interface LengthLimits {
 
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Cc}/gu;
+// `normalize` takes quadratic time in a run of combining marks; 30 is Unicode's stream-safe limit.
+const EXCESS_MARKS_PATTERN = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+
+function normalizeUnicode(text: string, form: 'NFC' | 'NFKC'): string {
+  return text.replace(EXCESS_MARKS_PATTERN, '$1').normalize(form);
+}
 
 /** PostgreSQL rejects NUL and unpaired surrogates, both of which occur in pasted text. */
 function normalizeText(text: string): string {
-  return text
+  const printableText = text
     .toWellFormed()
     .replace(LINE_BREAK_PATTERN, '\n')
-    .replace(CONTROL_CHARACTER_PATTERN, '')
-    .normalize('NFC')
-    .trim();
+    .replace(CONTROL_CHARACTER_PATTERN, '');
+  return normalizeUnicode(printableText, 'NFC').trim();
 }
 
 function limitLength(schema: z.ZodString, { minLength = 0, maxLength }: LengthLimits): z.ZodString {
@@ -41,8 +46,7 @@ export function createSingleLineSchema(limits: LengthLimits): z.ZodString {
  * and removes the invisible formatting characters that copying from a contact card adds.
  */
 export function normalizeIdentifier(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeUnicode(text, 'NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim();
 }

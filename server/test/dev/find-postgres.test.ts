@@ -1,8 +1,6 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { findPostgresUrl } from '../../dev/database/find-postgres.js';
+import { createTemporaryDirectory } from '../support/temporary-directory.js';
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -17,8 +15,7 @@ it('uses a set DATABASE_URL as it is', async () => {
 });
 
 it('names the cause and the fix when PostgreSQL is unreachable', async () => {
-  const socketDirectory = await mkdtemp(path.join(tmpdir(), 'fogline-socket-'));
-  onTestFinished(() => rm(socketDirectory, { recursive: true }));
+  const socketDirectory = await createTemporaryDirectory();
   vi.stubEnv('DATABASE_URL', `postgres://pat@localhost/postgres?host=${socketDirectory}`);
 
   await expect(findPostgresUrl()).rejects.toThrow(/ENOENT.*\nFix: .*DATABASE_URL/);

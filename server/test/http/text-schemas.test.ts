@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
-import { createSingleLineSchema, createTextSchema } from '../../src/http/text-schemas.js';
+import {
+  createSingleLineSchema,
+  createTextSchema,
+  normalizeIdentifier,
+} from '../../src/http/text-schemas.js';
 
 const limits = { minLength: 2, maxLength: 10 };
 const textSchema = createTextSchema(limits);
@@ -33,4 +37,11 @@ it.each([
 
 it('replaces each run of whitespace in a single line with one space', () => {
   expect(createSingleLineSchema(limits).parse('Pat \r\n\tLee')).toBe('Pat Lee');
+});
+
+it.each([
+  { kind: 'text', normalize: createTextSchema({ maxLength: 100 }).parse },
+  { kind: 'an identifier', normalize: normalizeIdentifier },
+])('keeps at most 30 consecutive combining marks of $kind', ({ normalize }) => {
+  expect(normalize(`q${'\u0301\u0323'.repeat(1000)}`)).toHaveLength(31);
 });

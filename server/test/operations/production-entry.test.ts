@@ -34,9 +34,11 @@ describe("the dev server's test login", async () => {
   });
 
   it.each(['000000', '123456'])('cannot sign in with the fixed code %s', async (code) => {
+    await requestCode(server, SEED_EMAIL);
+
     const response = await verifyCode(server, SEED_EMAIL, code);
 
-    expect(response.status).toBe(401);
+    expect(response.body.code).toBe('code_incorrect');
   });
 
   it('gets a different code each time', async () => {

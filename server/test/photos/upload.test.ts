@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import inputLimits from '../../src/data/input-limits.json' with { type: 'json' };
-import { createImage, postPhoto, uploadPhoto } from '../support/photos.js';
+import { createImage, listPhotoFiles, postPhoto, uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
@@ -99,4 +99,18 @@ it.each([
 
   expect(response.status).toBe(400);
   expect(response.body.code).toBe('invalid_request');
+});
+
+it('leaves no file when the upload fails after writing one', async () => {
+  const { photoStorage } = server.dependencies;
+  const { writePhoto } = photoStorage;
+  vi.spyOn(photoStorage, 'writePhoto').mockImplementationOnce(async (photoId, files) => {
+    await writePhoto(photoId, files);
+    throw new Error('ENOSPC');
+  });
+  const earlierFiles = await listPhotoFiles(server);
+
+  await postPhoto(user, jpeg).expect(500);
+
+  expect(await listPhotoFiles(server)).toHaveLength(earlierFiles.length);
 });

@@ -10,7 +10,7 @@ import { startServer, type ServerOptions } from '../../src/server.js';
 import { createTestEnvironment, type TestEnvironment } from './test-environment.js';
 import { waitUntil } from './wait-until.js';
 
-interface TestServerOptions extends Partial<Pick<ServerOptions, 'rateLimits' | 'middleware'>> {
+interface TestServerOptions extends Pick<ServerOptions, 'rateLimits'> {
   /** Configuration variables that replace those of the environment. */
   variables?: NodeJS.ProcessEnv;
   /** An environment that the caller disposes of. By default the server has its own. */
@@ -35,7 +35,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logger: createLogger({ write: (line) => logLines.push(line) }),
     streetIndex: createStreetGrid(),
     rateLimits: options.rateLimits ?? RAISED_RATE_LIMITS,
-    middleware: options.middleware,
     httpServer,
   });
   await waitUntil(async () => (await getCityState(dependencies.db)).syncCompletedAt);

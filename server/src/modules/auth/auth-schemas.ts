@@ -21,7 +21,7 @@ function normalizeEmailAddress(text: string): string {
     .replace(/[.,;]$/, '')
     .replace(/^[^<>]*<([^<>]*)>$/, '$1')
     .replace(/^mailto:/, '')
-    .replace(/(?<=@)[a-z\d.-]+$/, (domain) => domainToUnicode(domain));
+    .replace(/(?<=@)[a-z\d.-]{1,253}$/, (domain) => domainToUnicode(domain));
 }
 
 export const emailSchema = z

@@ -33,11 +33,17 @@ export async function storePhoto(
 ): Promise<string> {
   const id = randomUUID();
   const files = await encodePhoto(upload);
-  await db.transaction(async (transaction) => {
-    await lockUser(transaction, userId, 'key share');
-    await transaction.insert(photos).values({ id, userId });
-    await photoStorage.writePhoto(id, files);
-  });
+  try {
+    await db.transaction(async (transaction) => {
+      await lockUser(transaction, userId, 'key share');
+      await transaction.insert(photos).values({ id, userId });
+      await photoStorage.writePhoto(id, files);
+    });
+  } catch (error) {
+    // No cleanup would find a file that has no row.
+    await photoStorage.deletePhoto(id);
+    throw error;
+  }
   return id;
 }
 

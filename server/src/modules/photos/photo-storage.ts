@@ -26,11 +26,9 @@ export function createPhotoStorage(photoDirectory: string): PhotoStorage {
   return {
     async writePhoto(photoId, files) {
       await mkdir(getDirectory(photoId), { recursive: true });
-      await Promise.all(
-        PHOTO_VARIANTS.map((variant) =>
-          writeFile(getFilePath(photoId, variant), files[variant], { flush: true }),
-        ),
-      );
+      for (const variant of PHOTO_VARIANTS) {
+        await writeFile(getFilePath(photoId, variant), files[variant], { flush: true });
+      }
     },
     async hasPhoto(photoId) {
       try {
