@@ -1,5 +1,5 @@
 import type { Request, RequestHandler } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { User } from '../db/schema/users.js';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateToken } from '../modules/auth/session-service.js';
@@ -36,6 +36,7 @@ async function authorizeRequest(
 }
 
 export function createRouteHandler(route: Route, dependencies: Dependencies): RequestHandler {
+  const responseSchema = route.response && z.compile(route.response);
   return async (request, response) => {
     const input = {
       user: await authorizeRequest(route, request, dependencies),
@@ -47,8 +48,8 @@ export function createRouteHandler(route: Route, dependencies: Dependencies): Re
     };
     const result = await route.handler(input, dependencies);
 
-    if (route.response) {
-      response.status(route.status ?? 200).json(route.response.parse(result));
+    if (responseSchema) {
+      response.status(route.status ?? 200).json(responseSchema.parse(result));
     } else if (!response.headersSent) {
       response.status(204).end();
     }

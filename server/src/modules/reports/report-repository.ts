@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, max, type SQL, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable } from '../../db/database.js';
 import { reports } from '../../db/schema/reports.js';
 import type { ReportCursor } from './report-cursor.js';
@@ -14,27 +14,27 @@ const FILTER_CONDITIONS: Record<ReportFilter, SQL> = {
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-interface PageQuery {
+type GetReportQuery = (db: Queryable) => {
   execute(placeholders: Record<string, unknown>): Promise<{ report: StoredReport }[]>;
-}
+};
 
-function definePageQuery(filter: ReportFilter): (db: Queryable) => PageQuery {
-  const cursor = sql`(${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
+/** Selects up to `limit` reports of `userId` that meet `conditions`, newest first. */
+function defineReportQuery(name: string, ...conditions: SQL[]): GetReportQuery {
   return definePreparedQuery((db) =>
     db
       .select({ report: REPORT_JSON })
       .from(reports)
-      .where(
-        and(
-          eq(reports.userId, sql.placeholder('userId')),
-          sql`(${reports.createdAt}, ${reports.id}) < ${cursor}`,
-          FILTER_CONDITIONS[filter],
-        ),
-      )
+      .where(and(eq(reports.userId, sql.placeholder('userId')), ...conditions))
       .orderBy(desc(reports.createdAt), desc(reports.id))
       .limit(sql.placeholder('limit'))
-      .prepare(`list_reports_${filter}`),
+      .prepare(name),
   );
+}
+
+function definePageQuery(filter: ReportFilter): GetReportQuery {
+  const cursor = sql`(${sql.placeholder('createdAt')}::timestamptz, ${sql.placeholder('id')}::uuid)`;
+  const isAfterCursor = sql`(${reports.createdAt}, ${reports.id}) < ${cursor}`;
+  return defineReportQuery(`list_reports_${filter}`, isAfterCursor, FILTER_CONDITIONS[filter]);
 }
 
 const PAGE_QUERIES = {
@@ -61,6 +61,15 @@ export async function listStoredReports(
   return rows.map(({ report }) => report);
 }
 
+const getQueryByIds = defineReportQuery(
+  'find_reports_by_ids',
+  sql`${reports.id} = any(${sql.placeholder('ids')})`,
+);
+const getQueryByToken = defineReportQuery(
+  'find_reports_by_token',
+  eq(reports.cityToken, sql.placeholder('token')),
+);
+
 export type ReportSelector = { id: string | string[] } | { token: string };
 
 export async function findStoredReports(
@@ -68,15 +77,12 @@ export async function findStoredReports(
   userId: string,
   selector: ReportSelector,
 ): Promise<StoredReport[]> {
-  const condition =
+  // LIMIT NULL is no limit.
+  const placeholders = { userId, limit: null };
+  const rows =
     'token' in selector
-      ? eq(reports.cityToken, selector.token)
-      : inArray(reports.id, [selector.id].flat());
-  const rows = await db
-    .select({ report: REPORT_JSON })
-    .from(reports)
-    .where(and(eq(reports.userId, userId), condition))
-    .orderBy(desc(reports.createdAt), desc(reports.id));
+      ? await getQueryByToken(db).execute({ ...placeholders, token: selector.token })
+      : await getQueryByIds(db).execute({ ...placeholders, ids: [selector.id].flat() });
   return rows.map(({ report }) => report);
 }
 
