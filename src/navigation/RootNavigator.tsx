@@ -16,7 +16,7 @@ import { ReviewScreen } from '@/screens/modals/ReviewScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { ColorSchemeContext } from '@/theme/color-scheme-context';
-import { createNavigationTheme } from '@/theme/library-themes';
+import { createNavigationTheme } from '@/theme/navigation-theme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

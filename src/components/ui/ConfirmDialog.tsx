@@ -41,6 +41,7 @@ export function ConfirmDialog({
     <Portal>
       <Dialog
         visible={isVisible}
+        theme={{ colors: { backdrop: palette.backdrop } }}
         dismissable={!isLoading}
         style={{
           alignSelf: 'center',

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OptionRow, type Option } from '@/components/ui/OptionRow';
 import { SheetHeader } from '@/components/ui/SheetHeader';
+import { usePalette } from '@/theme/color-scheme-context';
 
 interface OptionSheetProps<Value extends string> {
   isVisible: boolean;
@@ -25,6 +26,7 @@ export function OptionSheet<Value extends string>({
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
 
   function selectOption(option: Option<Value>): void {
@@ -36,6 +38,7 @@ export function OptionSheet<Value extends string>({
     <Portal>
       <Modal
         visible={isVisible}
+        theme={{ colors: { backdrop: palette.backdrop } }}
         overlayAccessibilityLabel={t('common.cancel')}
         style={{ justifyContent: 'flex-end', marginBottom: 0 }}
         contentContainerStyle={{ flexShrink: 1 }}
