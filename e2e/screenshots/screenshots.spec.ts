@@ -36,8 +36,8 @@ for (const state of SCREEN_STATES) {
   for (const [phoneName, phone] of Object.entries(PHONES)) {
     test(`${state.name} fits the ${phoneName} phone`, async ({ app, page }) => {
       await applyPhone(page, phone);
-      await enterState(app, state);
       await applyTextScale(page, Number(SCREENSHOT_TEXT_SCALE));
+      await enterState(app, state);
 
       for (const colorScheme of ['dark', 'light'] as const) {
         const outputDirectory = `screenshots/${SCREENSHOT_LANGUAGE}-${SCREENSHOT_TEXT_SCALE}x/${phoneName}-${colorScheme}`;

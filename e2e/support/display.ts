@@ -28,7 +28,11 @@ export async function applyTextScale(page: Page, textScale: number) {
     return `.text-${name}, [style*="font-size: ${fontSize}px"] {
       font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
   });
-  await page.addStyleTag({ content: rules.join('\n') });
+  await page.addInitScript((css) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, rules.join('\n'));
 }
 
 /** Resolves once two consecutive captures are identical, which they are after images load. */

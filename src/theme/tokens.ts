@@ -100,6 +100,7 @@ export const TEXT_SIZES = {
   body: { fontSize: 15, lineHeight: 21, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
   label: { fontSize: 12, lineHeight: 16, maxScale: 2 },
+  footnote: { fontSize: 12, lineHeight: 16, maxScale: 1.3 },
   tab: { fontSize: 11, lineHeight: 14, maxScale: 1 },
 };
 

@@ -29,7 +29,9 @@ export function WelcomeHero(): ReactNode {
       />
       <Column className="flex-row items-center gap-1">
         <Logo size={34} />
-        <Text variant="subtitle">{t('common.appName')}</Text>
+        <Text variant="subtitle" allowFontScaling={false}>
+          {t('common.appName')}
+        </Text>
       </Column>
     </View>
   );

@@ -62,10 +62,10 @@ export function ShutterBar({
             onPress={onReview}
           >
             <Text
-              variant="caption"
+              variant="footnote"
               weight="bold"
               color="onPrimary"
-              maxFontSizeMultiplier={1.4}
+
               className="text-center"
             >
               {t('camera.review', { count: draftCount })}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { ContactRow } from '@/components/contacts/ContactRow';
 import { Column } from '@/components/ui/Column';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Text } from '@/components/ui/Text';
 import type { Contact } from '@/domain/api-types';
 import { usePalette } from '@/theme/color-scheme-context';
@@ -48,6 +49,11 @@ export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
         data={contacts}
         keyExtractor={({ id }) => id}
         renderItem={renderContact}
+        ListHeaderComponent={
+          <Column className="py-0.5">
+            <OfflineNotice message={t('contacts.offline')} />
+          </Column>
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -5,6 +5,7 @@ import { View, type ScrollViewProps } from 'react-native';
 
 import { ReportCard } from '@/components/reports/ReportCard';
 import { Column } from '@/components/ui/Column';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Spinner } from '@/components/ui/Spinner';
 import type { ReportList } from '@/hooks/useReportList';
@@ -19,29 +20,28 @@ export function ReportCardList({ list, refreshControl }: ReportCardListProps): R
   const { contentInset } = useTabBarLayout();
 
   return (
-    <>
-      {list.error && (
-        <Column className="pb-2">
-          <RetryNotice message={t('reports.staleError')} onRetry={list.reload} />
+    <FlashList
+      ListHeaderComponent={
+        <Column className="gap-2">
+          <OfflineNotice />
+          {list.error && <RetryNotice message={t('reports.staleError')} onRetry={list.reload} />}
+        </Column>
+      }
+      data={list.reports}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Column className="pt-2">
+          <ReportCard report={item} />
         </Column>
       )}
-      <FlashList
-        data={list.reports}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <Column className="pb-2">
-            <ReportCard report={item} />
-          </Column>
-        )}
-        ListFooterComponent={
-          <View className="h-8 justify-center">{list.isLoadingMore && <Spinner />}</View>
-        }
-        // A new report must appear at the top, not above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: contentInset }}
-        refreshControl={refreshControl}
-        onEndReached={list.loadMore}
-      />
-    </>
+      ListFooterComponent={
+        <View className="h-8 justify-center">{list.isLoadingMore && <Spinner />}</View>
+      }
+      // A new report must appear at the top, not above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: contentInset }}
+      refreshControl={refreshControl}
+      onEndReached={list.loadMore}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import type { MapMarker } from '@/adapters/types';
@@ -38,7 +38,7 @@ export function ReportsMap({ list }: { list: ReportList }): ReactNode {
   });
 
   return (
-    <View className="flex-1 justify-end overflow-hidden rounded-t-hero bg-mapLand">
+    <View className="mt-2 flex-1 justify-end overflow-hidden rounded-t-hero bg-mapLand">
       <adapters.StreetMap
         region={getEnclosingRegion(markers.map(({ position }) => position))}
         markers={markers}
@@ -48,11 +48,13 @@ export function ReportsMap({ list }: { list: ReportList }): ReactNode {
       />
       <Column
         pointerEvents="box-none"
-        className="gap-2"
+        className="shrink gap-2"
         style={{ paddingBottom: contentInset + 28 }}
       >
         {selectedReport ? (
-          <ReportCard report={selectedReport} />
+          <ScrollView className="grow-0">
+            <ReportCard report={selectedReport} />
+          </ScrollView>
         ) : (
           <View pointerEvents="none" className="items-center">
             <OverlayLabel label={t('reports.mapHint')} />

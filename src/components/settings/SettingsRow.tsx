@@ -34,7 +34,7 @@ export function SettingsRow({
           {label}
         </Text>
         {value && (
-          <Text color="textSecondary" numberOfLines={1} className="shrink">
+          <Text color="textSecondary" className="shrink">
             {value}
           </Text>
         )}

@@ -59,7 +59,7 @@ export function Select({
     fontFamily: FONT_FAMILIES[selectedOption ? weight : 'regular'],
     textAlign,
     paddingVertical: 16,
-    paddingLeft: 12,
+    paddingLeft: leading ? 12 : 0,
     paddingRight: 8,
   } as const;
 

@@ -38,6 +38,7 @@ const VARIANTS = {
     classes: 'text-label uppercase tracking-[0.7px]',
     defaultWeight: 'semibold',
   },
+  footnote: { size: 'footnote', classes: 'text-footnote', defaultWeight: 'regular' },
   tab: { size: 'tab', classes: 'text-tab', defaultWeight: 'semibold' },
 } satisfies Record<string, VariantStyle>;
 
@@ -59,7 +60,7 @@ export function Text({
 
   return (
     <NativeText
-      className={clsx(classes, WEIGHT_CLASSES[weight ?? defaultWeight], className)}
+      className={clsx('min-w-0', classes, WEIGHT_CLASSES[weight ?? defaultWeight], className)}
       style={{ color: palette[color] }}
       maxFontSizeMultiplier={TEXT_SIZES[size].maxScale}
       {...props}

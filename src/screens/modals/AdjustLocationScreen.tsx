@@ -46,22 +46,11 @@ export function AdjustLocationScreen({
 
   return (
     <Screen isFullBleed>
-      <View className="flex-1">
-        <PinMap position={position} bottomInset={PIN_SHEET_OVERLAP} onMove={movePin} />
-        <View className="absolute bottom-12 right-5">
-          <IconButton
-            label={t('location.useDevice')}
-            icon={LocateFixed}
-            variant="accent"
-            isLoading={devicePosition.isPending}
-            onPress={() =>
-              devicePosition.mutate(undefined, { onSuccess: (fix) => fix && movePin(fix) })
-            }
-          />
-        </View>
+      <View pointerEvents="box-none" className="absolute inset-0 z-10">
+        {' '}
         <Column
           pointerEvents="box-none"
-          className="shrink gap-2 pb-9"
+          className="shrink gap-2 pb-24"
           style={{ paddingTop: insets.top + 12 }}
         >
           <View className="flex-row items-center gap-2.5">
@@ -76,6 +65,20 @@ export function AdjustLocationScreen({
           </View>
           {query.trim() !== '' && <AddressResults query={query} onSelect={movePin} />}
         </Column>
+      </View>
+      <View className="flex-1">
+        <PinMap position={position} bottomInset={PIN_SHEET_OVERLAP} onMove={movePin} />
+        <View className="absolute bottom-12 right-5">
+          <IconButton
+            label={t('location.useDevice')}
+            icon={LocateFixed}
+            variant="accent"
+            isLoading={devicePosition.isPending}
+            onPress={() =>
+              devicePosition.mutate(undefined, { onSuccess: (fix) => fix && movePin(fix) })
+            }
+          />
+        </View>
       </View>
       <PinSheet position={position} onConfirm={confirmPosition} />
     </Screen>

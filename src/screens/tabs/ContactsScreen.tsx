@@ -6,7 +6,6 @@ import { ContactList } from '@/components/contacts/ContactList';
 import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX } from '@/components/ui/icons';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -30,7 +29,6 @@ export function ContactsScreen(): ReactNode {
       <Column className="gap-3 pb-2">
         <TabHeader title={t('contacts.title')} />
         <SearchField label={t('contacts.searchLabel')} query={query} onChangeQuery={setQuery} />
-        <OfflineNotice message={t('contacts.offline')} />
       </Column>
       {matches.length > 0 ? (
         // A new key returns the list to its top for each query.
@@ -47,10 +45,9 @@ export function ContactsScreen(): ReactNode {
       )}
       <Column className="pt-2.5" style={{ paddingBottom: contentInset }}>
         <Text
-          variant="badge"
-          weight="regular"
+          variant="footnote"
           color="textSecondary"
-          maxFontSizeMultiplier={1.3}
+
           className="text-center"
         >
           {t('contacts.source', { from: formatMonth(oldest), to: formatMonth(newest) })}

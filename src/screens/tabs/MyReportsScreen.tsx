@@ -37,7 +37,7 @@ export function MyReportsScreen(): ReactNode {
 
   return (
     <Screen>
-      <Column className="gap-2 pb-2">
+      <Column className="gap-2">
         <TabHeader
           title={t('reports.title')}
           subtitle={
@@ -53,14 +53,14 @@ export function MyReportsScreen(): ReactNode {
             )
           }
         />
-        <OfflineNotice />
         {hasHistory && <FilterChips value={filter} counts={counts} onChange={setFilter} />}
       </Column>
       {hasMatches && isMapVisible && <ReportsMap list={list} />}
       {hasMatches && !isMapVisible && <ReportCardList key={filter} list={list} {...scrollProps} />}
       {!hasMatches && (
         <ScrollView contentContainerClassName="grow" {...scrollProps}>
-          <Column className="grow" style={{ paddingBottom: contentInset }}>
+          <Column className="grow gap-2 pt-3" style={{ paddingBottom: contentInset }}>
+            <OfflineNotice />
             <EmptyReportList list={list} filter={filter} onShowAll={() => setFilter('all')} />
           </Column>
         </ScrollView>
