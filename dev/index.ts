@@ -3,7 +3,6 @@ import '../global.css';
 import { registerApp } from '@/register-app';
 import { Platform } from 'react-native';
 
-
 import { createBrowserAdapters } from './adapters/browser-adapters';
 import { createExpoGoAdapters } from './adapters/expo-go-adapters';
 

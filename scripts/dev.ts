@@ -4,7 +4,9 @@ import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import { concurrently } from 'concurrently';
 
-const { PORT = '4000', CONSOLE_PORT = '4010', PREVIEW_PORT = '8081' } = process.env;
+const PORT = process.env.PORT ?? '4000';
+const CONSOLE_PORT = process.env.CONSOLE_PORT ?? '4010';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8081';
 
 function exitWithFix(cause: string, fix: string): never {
   console.error(`${cause}\nFix: ${fix}`);
