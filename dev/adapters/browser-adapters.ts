@@ -2,6 +2,7 @@ import type { Adapters, TokenStore } from '@/adapters/types';
 
 import { createBrowserPhotoStore } from './browser-photo-store';
 import { createBrowserSystem } from './browser-system';
+import { decodeBrowserImage } from './decode-browser-image';
 import { getDeviceCondition } from './device-conditions';
 import { createFakeCamera } from './fake-camera';
 import { createFakeLocation } from './fake-location';
@@ -22,6 +23,7 @@ export function createBrowserAdapters(): Adapters {
     ...createSharedAdapters(window.location.hostname, getDeviceCondition('apiPort')),
     camera: createFakeCamera(),
     location: createFakeLocation(),
+    decodeImage: decodeBrowserImage,
     photoStore,
     tokenStore,
     system: createBrowserSystem(),

@@ -1,13 +1,11 @@
 import type { PhotoStore } from '@/adapters/types';
+
+import { deleteTemporaryFile, readBlob } from './browser-files';
 import { del, entries, set } from 'idb-keyval';
 
 interface BrowserPhotoStore {
   photoStore: PhotoStore;
   photosLoaded: Promise<void>;
-}
-
-async function readBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
 }
 
 /** Keeps photos in IndexedDB, with a copy in memory for the synchronous methods. */
@@ -20,11 +18,12 @@ export function createBrowserPhotoStore(): BrowserPhotoStore {
 
   const photoStore: PhotoStore = {
     readTemporaryFile: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
-    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    deleteTemporaryFile,
     async savePhoto(uri, fileName) {
       const blob = await readBlob(uri);
       await set(fileName, blob);
       cachePhoto(fileName, blob);
+      await deleteTemporaryFile(uri);
     },
     listPhotos: () => [...photos.keys()],
     hasPhoto: (fileName) => photos.has(fileName),

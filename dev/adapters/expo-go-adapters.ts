@@ -1,4 +1,5 @@
 import { nativeCamera } from '@/adapters/native/camera';
+import { decodeNativeImage } from '@/adapters/native/decode-image';
 import { nativeLocation } from '@/adapters/native/location';
 import { nativePhotoStore } from '@/adapters/native/photo-store';
 import { nativeSystem } from '@/adapters/native/system';
@@ -14,6 +15,7 @@ export function createExpoGoAdapters(): Adapters {
     ...createSharedAdapters(hostname),
     camera: nativeCamera,
     location: nativeLocation,
+    decodeImage: decodeNativeImage,
     photoStore: nativePhotoStore,
     tokenStore: nativeTokenStore,
     system: nativeSystem,

@@ -56,6 +56,16 @@ export interface StreetMapProps {
   onPress?: (position: Position) => void;
 }
 
+/** An image in memory. Its EXIF orientation is already applied to its pixels and dimensions. */
+export interface DecodedImage {
+  width: number;
+  height: number;
+  resize(size: { width: number; height: number }): Promise<void>;
+  /** Resolves to the URI of a temporary file without metadata. */
+  saveJpeg(quality: number): Promise<string>;
+  release(): void;
+}
+
 export interface PhotoStore {
   readTemporaryFile(uri: string): Promise<Uint8Array>;
   deleteTemporaryFile(uri: string): Promise<void>;
@@ -91,6 +101,7 @@ export interface Adapters {
   camera: CameraAdapter;
   location: LocationAdapter;
   StreetMap: ComponentType<StreetMapProps>;
+  decodeImage: (uri: string) => Promise<DecodedImage>;
   photoStore: PhotoStore;
   tokenStore: TokenStore;
   crashReporter: CrashReporter;

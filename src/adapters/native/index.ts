@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import { nativeCamera } from '@/adapters/native/camera';
 import { createCrashlyticsReporter } from '@/adapters/native/crash-reporter';
+import { decodeNativeImage } from '@/adapters/native/decode-image';
 import { GoogleMap } from '@/adapters/native/GoogleMap';
 import { nativeLocation } from '@/adapters/native/location';
 import { nativePhotoStore } from '@/adapters/native/photo-store';
@@ -14,6 +15,7 @@ export const nativeAdapters: Adapters = {
   camera: nativeCamera,
   location: nativeLocation,
   StreetMap: GoogleMap,
+  decodeImage: decodeNativeImage,
   photoStore: nativePhotoStore,
   tokenStore: nativeTokenStore,
   crashReporter: createCrashlyticsReporter(),
