@@ -7,10 +7,10 @@ export function useDoubleTapGuard(isEnabled: boolean): boolean {
   const [isGuarding, setIsGuarding] = useState(isEnabled);
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isGuarding) return;
     const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_WINDOW_MS);
     return (): void => clearTimeout(timer);
-  }, [isEnabled]);
+  }, [isGuarding]);
 
   return isGuarding;
 }

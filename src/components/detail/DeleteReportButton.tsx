@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Trash } from '@/components/ui/icons';
 import type { ReportView } from '@/domain/report-view';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { deleteReport } from '@/services/reports/report-actions';
 import { showToast } from '@/services/toast';
 
@@ -16,6 +18,8 @@ interface DeleteReportButtonProps {
 export function DeleteReportButton({ report, onDeleted }: DeleteReportButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  // On some phones this button appears where Submit just was.
+  const isGuarded = useDoubleTapGuard(report.status === 'submitting');
   const stage = report.status === 'submitted' ? 'submitted' : 'unsent';
 
   function confirmDeletion(): void {
@@ -25,7 +29,7 @@ export function DeleteReportButton({ report, onDeleted }: DeleteReportButtonProp
   }
 
   return (
-    <>
+    <View pointerEvents={isGuarded ? 'none' : 'auto'}>
       <Button
         label={t('detail.delete')}
         icon={Trash}
@@ -40,6 +44,6 @@ export function DeleteReportButton({ report, onDeleted }: DeleteReportButtonProp
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       />
-    </>
+    </View>
   );
 }
