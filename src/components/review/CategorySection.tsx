@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,11 +12,7 @@ import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Section } from '@/components/ui/Section';
 import { Select } from '@/components/ui/Select';
 import { Skeleton } from '@/components/ui/Skeleton';
-import {
-  getConfidenceLevel,
-  isAnalysisInProgress,
-  type ConfidenceLevel,
-} from '@/domain/draft-analysis';
+import type { ConfidenceLevel } from '@/domain/draft-analysis';
 import type { UnsentReport } from '@/domain/unsent-report';
 import { useServiceType, useServiceTypes } from '@/hooks/useServiceTypes';
 import { translateCityTerm } from '@/i18n/city-terms';
@@ -29,11 +25,22 @@ const CONFIDENCE_TONES: Record<ConfidenceLevel, Tone> = {
   low: 'warning',
 };
 
-export function CategorySection({ draft }: { draft: UnsentReport }): ReactNode {
+interface CategorySectionProps extends Pick<UnsentReport, 'serviceCode' | 'attributes'> {
+  draftId: string;
+  confidence: ConfidenceLevel | null;
+  isAnalyzing: boolean;
+}
+
+export const CategorySection = memo(function CategorySection({
+  draftId,
+  serviceCode,
+  attributes,
+  confidence,
+  isAnalyzing,
+}: CategorySectionProps): ReactNode {
   const { t } = useTranslation();
   const { data: services = [], isFetching, refetch } = useServiceTypes();
-  const selectedService = useServiceType(draft.serviceCode);
-  const confidence = getConfidenceLevel(draft);
+  const selectedService = useServiceType(serviceCode);
 
   if (services.length === 0 && !isFetching) {
     return (
@@ -66,10 +73,10 @@ export function CategorySection({ draft }: { draft: UnsentReport }): ReactNode {
               keywords: [name, ...keywords],
               icon: <CategoryIcon serviceName={name} />,
             }))}
-            value={draft.serviceCode}
-            onChange={(serviceCode) => setDraftCategory(draft.id, serviceCode)}
+            value={serviceCode}
+            onChange={(code) => setDraftCategory(draftId, code)}
           />
-          {isAnalysisInProgress(draft) && !selectedService && (
+          {isAnalyzing && !selectedService && (
             <View
               pointerEvents="none"
               className="absolute inset-y-0 left-4 right-10 flex-row items-center gap-3 bg-surface"
@@ -83,12 +90,12 @@ export function CategorySection({ draft }: { draft: UnsentReport }): ReactNode {
           <FadeIn key={attribute.code}>
             <AttributeField
               attribute={attribute}
-              value={draft.attributes[attribute.code]}
-              onChange={(value) => setDraftAttribute(draft.id, attribute.code, value)}
+              value={attributes[attribute.code]}
+              onChange={(value) => setDraftAttribute(draftId, attribute.code, value)}
             />
           </FadeIn>
         ))}
       </Card>
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoPage } from '@/components/reports/PhotoPage';
@@ -15,7 +15,7 @@ import { SubmitFooter } from '@/components/review/SubmitFooter';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Trash, X } from '@/components/ui/icons';
 import { OverlayLabel } from '@/components/ui/OverlayLabel';
-import { isAnalysisInProgress } from '@/domain/draft-analysis';
+import { getConfidenceLevel, isAnalysisInProgress } from '@/domain/draft-analysis';
 import type { UnsentReport } from '@/domain/unsent-report';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
@@ -41,19 +41,20 @@ export function DraftEditor({
   const isSubmitLocked = useDoubleTapGuard(followsAnotherDraft);
   const [isDraggingPin, setIsDraggingPin] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isAnalyzing = isAnalysisInProgress(draft);
 
-  function adjustLocation(): void {
-    navigation.navigate('AdjustLocation', { draftId: draft.id });
-  }
+  // The map and the dropdowns are memoized, so that a keystroke does not render them.
+  const adjustLocation = useCallback(
+    () => navigation.navigate('AdjustLocation', { draftId: draft.id }),
+    [navigation, draft.id],
+  );
 
   return (
     <PhotoPage
       layout="compact"
       reportId={draft.id}
       photo={draft}
-      photoLabel={
-        isAnalysisInProgress(draft) && <OverlayLabel label={t('review.analyzing')} isLoading />
-      }
+      photoLabel={isAnalyzing && <OverlayLabel label={t('review.analyzing')} isLoading />}
       leadingAction={{ label: t('review.close'), icon: X, onPress: () => navigation.goBack() }}
       toolbarLabel={progressLabel && <OverlayLabel label={progressLabel} />}
       trailingAction={{
@@ -65,10 +66,23 @@ export function DraftEditor({
       footer={<SubmitFooter draft={draft} isLocked={isSubmitLocked} onSubmit={onSubmit} />}
     >
       <PhotoNotices draft={draft} />
-      <LocationCard draft={draft} onAdjust={adjustLocation} onDraggingChange={setIsDraggingPin} />
+      <LocationCard
+        draftId={draft.id}
+        location={draft.location}
+        address={draft.address}
+        isLocating={draft.isLocating}
+        onAdjust={adjustLocation}
+        onDraggingChange={setIsDraggingPin}
+      />
       <LocationNotice draft={draft} onAdjust={adjustLocation} />
       <AnalysisNotice draft={draft} />
-      <CategorySection draft={draft} />
+      <CategorySection
+        draftId={draft.id}
+        serviceCode={draft.serviceCode}
+        attributes={draft.attributes}
+        confidence={getConfidenceLevel(draft)}
+        isAnalyzing={isAnalyzing}
+      />
       <NearbyRequests draft={draft} />
       <DescriptionSection draft={draft} />
       <AnonymousSection draft={draft} />

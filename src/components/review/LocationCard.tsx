@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,20 +12,26 @@ import type { UnsentReport } from '@/domain/unsent-report';
 import { formatAddress } from '@/i18n/format-address';
 import { placeDraftPin } from '@/services/drafts/locate-draft';
 
-interface LocationCardProps {
-  draft: UnsentReport;
+interface LocationCardProps extends Pick<UnsentReport, 'location' | 'address' | 'isLocating'> {
+  draftId: string;
   onAdjust: () => void;
   onDraggingChange: (isDragging: boolean) => void;
 }
 
-export function LocationCard({ draft, onAdjust, onDraggingChange }: LocationCardProps): ReactNode {
+export const LocationCard = memo(function LocationCard({
+  draftId,
+  location,
+  address,
+  isLocating,
+  onAdjust,
+  onDraggingChange,
+}: LocationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { id, location, address, isLocating } = draft;
   const emptyTitle = t(isLocating ? 'location.searching' : 'location.noPin');
 
   function movePin(position: Position): void {
     onDraggingChange(false);
-    placeDraftPin(id, position);
+    placeDraftPin(draftId, position);
   }
 
   return (
@@ -51,4 +57,4 @@ export function LocationCard({ draft, onAdjust, onDraggingChange }: LocationCard
       </View>
     </Card>
   );
-}
+});
