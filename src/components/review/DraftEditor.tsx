@@ -83,8 +83,8 @@ export function DraftEditor({
         confidence={getConfidenceLevel(draft)}
         isAnalyzing={isAnalyzing}
       />
-      <NearbyRequests draft={draft} />
       <DescriptionSection draft={draft} />
+      <NearbyRequests draft={draft} />
       <AnonymousSection draft={draft} />
       <ConfirmDialog
         isVisible={isConfirmingDiscard}
