@@ -23,6 +23,8 @@ export interface ReportList {
   isLoadingMore: boolean;
   hasMore: boolean;
   error: Error | null;
+  /** True from a failed fetch until one succeeds. Any write to the cache clears `error`. */
+  isOutdated: boolean;
   loadMore: () => void;
   reload: () => void;
 }
@@ -67,6 +69,7 @@ export function useReportList(filter: ReportFilter): ReportList {
     isLoadingMore: query.isFetchingNextPage,
     hasMore: query.hasNextPage,
     error: query.error,
+    isOutdated: query.errorUpdatedAt > query.dataUpdatedAt,
     loadMore: (): void => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },

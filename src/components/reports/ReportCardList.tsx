@@ -24,7 +24,9 @@ export function ReportCardList({ list, refreshControl }: ReportCardListProps): R
       ListHeaderComponent={
         <Column className="gap-2">
           <OfflineNotice />
-          {list.error && <RetryNotice message={t('reports.staleError')} onRetry={list.reload} />}
+          {list.isOutdated && (
+            <RetryNotice message={t('reports.staleError')} onRetry={list.reload} />
+          )}
         </Column>
       }
       data={list.reports}

@@ -50,7 +50,7 @@ export function AdjustLocationScreen({
         {' '}
         <Column
           pointerEvents="box-none"
-          className="shrink gap-2 pb-24"
+          className="shrink gap-2 pb-4"
           style={{ paddingTop: insets.top + 12 }}
         >
           <View className="flex-row items-center gap-2.5">
