@@ -13,8 +13,8 @@ export async function decodeBrowserImage(uri: string): Promise<DecodedImage> {
     height: canvas.height,
     resize: async (size) => void Object.assign(canvas, size),
     async saveJpeg(quality) {
-      const context = canvas.getContext('2d') as CanvasRenderingContext2D;
-      context.imageSmoothingQuality = 'high';
+      const context = canvas.getContext('2d', { alpha: false }) as CanvasRenderingContext2D;
+      context.imageSmoothingQuality = 'medium';
       context.drawImage(image, 0, 0, canvas.width, canvas.height);
       // toBlob would wait for an idle period, which an opening screen does not leave.
       const base64 = canvas.toDataURL('image/jpeg', quality).replace(/^.*?,/, '');
