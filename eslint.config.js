@@ -55,7 +55,12 @@ module.exports = defineConfig([
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
-          pathGroups: [{ pattern: '@assets/**', group: 'external' }],
+          'newlines-between': 'always',
+          pathGroupsExcludedImportTypes: [],
+          pathGroups: [
+            { pattern: '@assets/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
         },
       ],
     },

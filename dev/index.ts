@@ -1,7 +1,8 @@
 import '../global.css';
 
-import { registerApp } from '@/register-app';
 import { Platform } from 'react-native';
+
+import { registerApp } from '@/register-app';
 
 import { createBrowserAdapters } from './adapters/browser-adapters';
 import { createExpoGoAdapters } from './adapters/expo-go-adapters';

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
+
 import { concurrently } from 'concurrently';
 
 const PORT = process.env.PORT ?? '4000';

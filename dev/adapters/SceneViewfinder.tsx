@@ -1,9 +1,10 @@
-import type { ViewfinderProps } from '@/adapters/types';
 import { Asset } from 'expo-asset';
 import { Image } from 'expo-image';
 import { useImperativeHandle, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+
+import type { ViewfinderProps } from '@/adapters/types';
 
 import { waitForDuration } from './delay';
 import { getDeviceCondition } from './device-conditions';

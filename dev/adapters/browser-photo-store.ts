@@ -1,7 +1,8 @@
+import { del, entries, set } from 'idb-keyval';
+
 import type { PhotoStore } from '@/adapters/types';
 
 import { deleteTemporaryFile, readBlob } from './browser-files';
-import { del, entries, set } from 'idb-keyval';
 
 interface BrowserPhotoStore {
   photoStore: PhotoStore;

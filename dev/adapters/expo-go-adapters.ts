@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+
 import { nativeCamera } from '@/adapters/native/camera';
 import { decodeNativeImage } from '@/adapters/native/decode-image';
 import { nativeLocation } from '@/adapters/native/location';
@@ -5,7 +7,6 @@ import { nativePhotoStore } from '@/adapters/native/photo-store';
 import { nativeSystem } from '@/adapters/native/system';
 import { nativeTokenStore } from '@/adapters/native/token-store';
 import type { Adapters } from '@/adapters/types';
-import Constants from 'expo-constants';
 
 import { createSharedAdapters } from './shared-adapters';
 

@@ -1,6 +1,7 @@
-import type { MapMarker } from '@/adapters/types';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+
+import type { MapMarker } from '@/adapters/types';
 
 import type { Projection } from './projection';
 import { useDrag } from './useDrag';

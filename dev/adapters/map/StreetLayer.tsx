@@ -1,7 +1,8 @@
-import { usePalette } from '@/theme/color-scheme-context';
-import { FONT_FAMILIES } from '@/theme/tokens';
 import type { ReactNode } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
+
+import { usePalette } from '@/theme/color-scheme-context';
+import { FONT_FAMILIES } from '@/theme/tokens';
 
 import type { Point, Projection, Size } from './projection';
 import { useStreets } from './useStreets';

@@ -1,7 +1,8 @@
-import type { StreetMapProps } from '@/adapters/types';
-import { isSamePosition } from '@/domain/location';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import type { StreetMapProps } from '@/adapters/types';
+import { isSamePosition } from '@/domain/location';
 
 import { MarkerView } from './MarkerView';
 import { createProjection, type Size } from './projection';

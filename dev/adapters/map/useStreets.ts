@@ -1,5 +1,6 @@
-import { httpClient } from '@/api/client';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { httpClient } from '@/api/client';
 
 import type { Projection, Size } from './projection';
 
