@@ -22,7 +22,7 @@ export function ReportCardList({ list, refreshControl }: ReportCardListProps): R
   return (
     <FlashList
       ListHeaderComponent={
-        <Column className="gap-2">
+        <Column className="gap-2 pt-1">
           <OfflineNotice />
           {list.isOutdated && (
             <RetryNotice message={t('reports.staleError')} onRetry={list.reload} />
