@@ -32,7 +32,7 @@ function restrictLayer(directories, index) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server/', '**/dist/', '**/.expo/', 'src/api/schema.d.ts']),
+  globalIgnores(['server/', '**/dist/', '**/.expo/', 'test-results/', 'src/api/schema.d.ts']),
   expoConfig,
   {
     files: ['**/*.config.js'],
