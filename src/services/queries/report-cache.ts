@@ -101,7 +101,6 @@ export async function addCachedReport(report: Report): Promise<void> {
   });
   updateCachedReport(report);
   void invalidateLists(getListsKey(userId));
-  void invalidateSummary(userId);
 }
 
 /** Keeps the loaded pages, and so the scroll position, unless a request has to be repeated. */
